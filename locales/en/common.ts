@@ -1,0 +1,37 @@
+export const common = {
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  delete: 'Delete',
+  done: 'Done',
+  openSettings: 'Open settings',
+  retry: 'Try again',
+  save: 'Save',
+  undo: 'Undo',
+  couponCount_one: '{{count}} coupon',
+  couponCount_other: '{{count}} coupons',
+  dayCount_one: '{{count}} day',
+  dayCount_other: '{{count}} days',
+  validUntil: 'Valid until {{date}}',
+  couponDeleted: 'Deleted {{store}} coupon of {{amount}}',
+  tabs: { Wallet: 'Wallet', Map: 'Map', Stats: 'Stats', Settings: 'Settings' },
+  status: { today: 'Today', tomorrow: 'Tomorrow', expired: 'Expired', redeemed: 'Redeemed' },
+  addMenu: {
+    title: 'Add coupon',
+    scan: 'Scan',
+    scanHint: 'Barcode or QR code',
+    photo: 'Photo',
+    photoHint: 'We read the store, amount and dates',
+    manual: 'Manual',
+    manualHint: 'Type in what the coupon says',
+  },
+  saveFailure: {
+    message:
+      'Your last changes aren’t saved. Keep Kapsel open and free up some space on the phone.',
+    retry: 'Retry',
+  },
+  crash: {
+    title: 'Something went wrong',
+    description: 'Your coupons are still saved on this phone.',
+  },
+};

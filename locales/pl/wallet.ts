@@ -1,0 +1,31 @@
+export const wallet = {
+  totalLabel: 'Do odebrania',
+  expiringSoon: '{{amount}} wygasa w ciągu 7 dni',
+  filters: { active: 'Aktywne', expired: 'Wygasłe', redeemed: 'Wykorzystane' },
+  card: {
+    active: 'do {{date}}',
+    expired: 'był ważny do {{date}}',
+    sunday: 'Niedziela – sklep może być zamknięty',
+    showAtTill: 'Pokaż przy kasie',
+  },
+  empty: {
+    first: {
+      title: 'Nie masz jeszcze bonów – zeskanuj pierwszy',
+      description: 'Przypomnimy o nim 7, 2 i 1 dzień przed końcem ważności.',
+    },
+    active: {
+      title: 'Nie masz aktywnych bonów',
+      description: 'Butelki oddane? Zeskanuj bon z automatu.',
+    },
+    expired: {
+      title: 'Nic nie przepadło',
+      description: 'Tutaj trafiają bony, których termin minął.',
+    },
+    redeemed: {
+      title: 'Brak wykorzystanych bonów',
+      description: 'Pokaż bon przy kasie i oznacz go jako wykorzystany.',
+    },
+  },
+  remindersOff: 'Przypomnienia są wyłączone',
+  enableReminders: 'Włącz',
+};

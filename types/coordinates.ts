@@ -1,0 +1,9 @@
+import * as v from 'valibot';
+
+export const coordinatesSchema = v.object({
+  lat: v.pipe(v.number(), v.minValue(-90), v.maxValue(90)),
+  lon: v.pipe(v.number(), v.minValue(-180), v.maxValue(180)),
+});
+
+/** WGS 84 degrees. */
+export type Coordinates = v.InferOutput<typeof coordinatesSchema>;

@@ -1,0 +1,5 @@
+export interface Display {
+  maximizeBrightness: () => Promise<void>;
+  restoreBrightness: () => Promise<void>;
+  setKeepAwake: (isEnabled: boolean) => Promise<void>;
+}

@@ -1,0 +1,4 @@
+export interface HapticFeedback {
+  signalSuccess: () => void;
+  signalSelection: () => void;
+}

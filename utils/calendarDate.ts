@@ -1,0 +1,42 @@
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { formatISO } from 'date-fns/formatISO';
+import { isExists } from 'date-fns/isExists';
+
+import type { CalendarDate } from '@/types/calendar';
+
+const CALENDAR_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
+
+function splitCalendarDate(date: CalendarDate): { year: number; monthIndex: number; day: number } {
+  return {
+    year: Number(date.slice(0, 4)),
+    monthIndex: Number(date.slice(5, 7)) - 1,
+    day: Number(date.slice(8, 10)),
+  };
+}
+
+/** Returns the local calendar day that contains `instant`. */
+export function getCalendarDate(instant: Date): CalendarDate {
+  return formatISO(instant, { representation: 'date' });
+}
+
+/** Returns the instant at which the local clock shows `hour`:`minute` on `date`. */
+export function getLocalTime(date: CalendarDate, hour = 0, minute = 0): Date {
+  const { year, monthIndex, day } = splitCalendarDate(date);
+  return new Date(year, monthIndex, day, hour, minute);
+}
+
+export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
+  return getCalendarDate(addDays(getLocalTime(date), dayCount));
+}
+
+/** The result is negative when `endDate` precedes `startDate`. */
+export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
+  return differenceInCalendarDays(getLocalTime(endDate), getLocalTime(startDate));
+}
+
+/** True when `text` has the form `YYYY-MM-DD` and names an existing day. */
+export function isCalendarDate(text: string): boolean {
+  const { year, monthIndex, day } = splitCalendarDate(text);
+  return CALENDAR_DATE_PATTERN.test(text) && isExists(year, monthIndex, day);
+}
