@@ -1,0 +1,5 @@
+import { StackScreen } from '@/components/ui/layout/StackScreen';
+
+export function EditCouponScreen() {
+  return <StackScreen title="EditCoupon">{null}</StackScreen>;
+}

@@ -1,0 +1,5 @@
+import { StackScreen } from '@/components/ui/layout/StackScreen';
+
+export function ShareCardScreen() {
+  return <StackScreen title="ShareCard">{null}</StackScreen>;
+}

@@ -1,0 +1,5 @@
+import { TabScreen } from '@/components/ui/layout/TabScreen';
+
+export function SettingsScreen() {
+  return <TabScreen>{null}</TabScreen>;
+}

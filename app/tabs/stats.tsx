@@ -1,0 +1,5 @@
+import { TabScreen } from '@/components/ui/layout/TabScreen';
+
+export function StatsScreen() {
+  return <TabScreen>{null}</TabScreen>;
+}
