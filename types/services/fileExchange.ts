@@ -4,9 +4,16 @@ export interface SharedFileOptions {
   mimeType: 'application/json' | 'application/pdf' | 'image/png';
 }
 
+export type FilePickResult =
+  { status: 'picked'; text: string } | { status: 'tooLarge' } | { status: 'cancelled' };
+
 /** The share methods also resolve when the user cancels the share sheet. */
 export interface FileExchange {
   shareTextFile: (text: string, options: SharedFileOptions) => Promise<void>;
   /** Moves the temporary file at `sourceUri` to `options.fileName` and opens the share sheet. */
   shareFile: (sourceUri: string, options: SharedFileOptions) => Promise<void>;
+  /** Opens the system file picker. A file larger than `maxByteCount` is not read. */
+  pickTextFile: (maxByteCount: number) => Promise<FilePickResult>;
+  /** Deletes the app's copy of every file that the share methods have sent. */
+  deleteSharedFiles: () => Promise<void>;
 }
