@@ -1,44 +1,86 @@
 import { isValidAmount } from '@/domain/coupon/couponValidation';
 import { CHAINS } from '@/domain/voucher/chains';
-import type { BarcodeLayout, Chain } from '@/domain/voucher/chains';
+import type { BarcodeLayout, Chain, DigitRange } from '@/domain/voucher/chains';
+import { EARLIEST_ISSUE_DATE } from '@/domain/voucher/depositSystem';
 import type { CalendarDate } from '@/types/calendar';
 import { addCalendarDays } from '@/utils/calendarDate';
 import { hasValidCheckDigit } from '@/utils/checkDigit';
 
-export interface Payload {
-  chain: Chain;
+/** Stands for an illegible digit in the input of `readPayloadFields`. */
+export const UNKNOWN_DIGIT = '?';
+
+interface PayloadFields {
   amountGrosze: number | null;
   issueDate: CalendarDate | null;
 }
 
-function matchesMask(code: string, { mask }: BarcodeLayout): boolean {
-  return new RegExp(`^${mask.replace(/\./g, '\\d')}$`).test(code);
+/** A code as one chain's layout interprets it. */
+export interface Payload extends PayloadFields {
+  chain: Chain;
+  /** Null when neither the bars nor a check digit verify the digits. */
+  verifiedCode: string | null;
 }
 
-export function decodePayload(code: string, today: CalendarDate): Payload | null {
-  for (const chain of CHAINS) {
+function matchesMask(digits: string, { mask }: BarcodeLayout): boolean {
+  return (
+    digits.length === mask.length &&
+    [...mask].every((digit, index) => digit === '.' || digit === digits[index])
+  );
+}
+
+/** Returns NaN when the range holds `UNKNOWN_DIGIT`. */
+function readNumber(digits: string, range: DigitRange): number {
+  return Number(digits.slice(...range));
+}
+
+function readAmount(digits: string, { amount }: BarcodeLayout): number | null {
+  if (!amount) return null;
+  const unitCount = amount.ranges.reduce((sum, range) => sum + readNumber(digits, range), 0);
+  const amountGrosze = unitCount * amount.unitGrosze;
+  return isValidAmount(amountGrosze) ? amountGrosze : null;
+}
+
+function readIssueDate(unixSeconds: number, today: CalendarDate): CalendarDate | null {
+  if (Number.isNaN(unixSeconds)) return null;
+  // Machine clocks differ. The UTC date is never later than the printed one.
+  const date = new Date(unixSeconds * 1000).toISOString().slice(0, 10);
+  if (date < EARLIEST_ISSUE_DATE || date > addCalendarDays(today, 1)) return null;
+  return date > today ? today : date;
+}
+
+/** Returns null when the fixed digits or the timestamp contradict `layout`. */
+export function readPayloadFields(
+  digits: string,
+  layout: BarcodeLayout,
+  today: CalendarDate,
+): PayloadFields | null {
+  if (!matchesMask(digits, layout)) return null;
+  const amountGrosze = readAmount(digits, layout);
+  if (!layout.timestampRange) return { amountGrosze, issueDate: null };
+  const issueDate = readIssueDate(readNumber(digits, layout.timestampRange), today);
+  return issueDate ? { amountGrosze, issueDate } : null;
+}
+
+function isCompleteCode(code: string, layout: BarcodeLayout): boolean {
+  return (
+    matchesMask(code, layout) &&
+    /^\d+$/.test(code) &&
+    (!layout.hasCheckDigit || hasValidCheckDigit(code))
+  );
+}
+
+/** Returns one payload for each chain whose layout fits `code`. */
+export function decodePayloads(code: string, today: CalendarDate): Payload[] {
+  return CHAINS.flatMap((chain) => {
     const layout = chain.barcodeLayout;
-    if (!layout || !matchesMask(code, layout)) continue;
-    if (layout.hasCheckDigit && !hasValidCheckDigit(code)) continue;
-    let issueDate = null;
-    if (layout.timestampRange) {
-      issueDate = new Date(Number(code.slice(...layout.timestampRange)) * 1000)
-        .toISOString()
-        .slice(0, 10);
-      if (issueDate < '2025' || issueDate > addCalendarDays(today, 1)) continue;
-      if (issueDate > today) issueDate = today;
-    }
-    const amountGrosze =
-      (layout.amount?.ranges.reduce((sum, range) => sum + Number(code.slice(...range)), 0) ?? 0) *
-      (layout.amount?.unitGrosze ?? 0);
-    return { chain, issueDate, amountGrosze: isValidAmount(amountGrosze) ? amountGrosze : null };
-  }
-  return null;
+    const fields = layout && isCompleteCode(code, layout) && readPayloadFields(code, layout, today);
+    return fields ? [{ ...fields, chain, verifiedCode: code }] : [];
+  });
 }
 
 /** True when vouchers with the layout of `code` usually start their Code 128 symbol with FNC1. */
 export function isLeadingFnc1Expected(code: string): boolean {
   return CHAINS.some(
-    ({ barcodeLayout }) => barcodeLayout?.hasLeadingFnc1 && matchesMask(code, barcodeLayout),
+    ({ barcodeLayout }) => barcodeLayout?.hasLeadingFnc1 && isCompleteCode(code, barcodeLayout),
   );
 }

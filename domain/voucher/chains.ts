@@ -1,3 +1,4 @@
+import { NETWORK_NAMES } from '@/constants/networks';
 import type { CalendarDate } from '@/types/calendar';
 import type { NetworkId } from '@/types/network';
 
@@ -21,6 +22,13 @@ export interface BarcodeLayout {
 export interface Chain {
   networkId: NetworkId;
   name: string;
+  /** Other printed text that identifies the chain: company name, head office, slogan, website. */
+  markers?: readonly string[];
+  /** The Polish tax id (NIP). */
+  taxId?: string;
+  /** Matches folded text in which `name` is an ordinary word. */
+  homonymPattern?: RegExp;
+  printsExpiryDate?: boolean;
   /** Newest first. A period without `issuedFrom` covers all earlier issue dates. */
   validityPeriods?: readonly { days: number; issuedFrom?: CalendarDate }[];
   barcodeLayout?: BarcodeLayout;
@@ -29,7 +37,10 @@ export interface Chain {
 export const CHAINS: readonly Chain[] = [
   {
     networkId: 'biedronka',
-    name: 'Biedronka',
+    name: NETWORK_NAMES.biedronka,
+    markers: ['Jeronimo', 'Martins Polska', 'ul. Żniwna 5', 'Codziennie niskie ceny'],
+    taxId: '7791011327',
+    printsExpiryDate: true,
     validityPeriods: [{ days: 120, issuedFrom: '2026-09-21' }, { days: 30 }],
     barcodeLayout: {
       mask: '98..........................',
@@ -41,7 +52,9 @@ export const CHAINS: readonly Chain[] = [
   },
   {
     networkId: 'lidl',
-    name: 'Lidl',
+    name: NETWORK_NAMES.lidl,
+    markers: ['Lidla', 'Lidlu', 'Poznańska 48, Jankowice', 'Jankowice, 62-080'],
+    taxId: '7811897358',
     validityPeriods: [{ days: 30 }],
     barcodeLayout: {
       mask: '201.....2...............',
@@ -57,6 +70,56 @@ export const CHAINS: readonly Chain[] = [
       },
     },
   },
-  { networkId: 'kaufland', name: 'Kaufland', validityPeriods: [{ days: 100 }] },
-  { networkId: 'carrefour', name: 'Carrefour', validityPeriods: [{ days: 60 }] },
+  {
+    networkId: 'kaufland',
+    name: NETWORK_NAMES.kaufland,
+    taxId: '8992367273',
+    validityPeriods: [{ days: 100 }],
+  },
+  {
+    networkId: 'carrefour',
+    name: NETWORK_NAMES.carrefour,
+    taxId: '9370008168',
+    printsExpiryDate: true,
+    validityPeriods: [{ days: 60 }],
+    barcodeLayout: { mask: '3320................', identifiesChain: false, hasCheckDigit: false },
+  },
+  {
+    networkId: 'aldi',
+    name: NETWORK_NAMES.aldi,
+    taxId: '1070002973',
+    validityPeriods: [{ days: 30 }],
+  },
+  { networkId: 'zabka', name: NETWORK_NAMES.zabka, validityPeriods: [{ days: 30 }] },
+  {
+    networkId: 'netto',
+    name: NETWORK_NAMES.netto,
+    homonymPattern:
+      /brutto|\b(?:vat|ptu)\b|(?:osc|cena|kwota|suma|razem|sprzedaz|masa|waga)\snetto|netto:? ?\d/,
+  },
+  { networkId: 'rossmann', name: NETWORK_NAMES.rossmann },
+  {
+    networkId: 'other',
+    name: 'Auchan',
+    barcodeLayout: {
+      mask: '98......................',
+      identifiesChain: false,
+      hasCheckDigit: true,
+      timestampRange: [8, 18],
+      amount: { ranges: [[18, 23]], unitGrosze: 1 },
+    },
+  },
+  {
+    networkId: 'other',
+    name: 'Stokrotka',
+    taxId: '7121008323',
+    barcodeLayout: {
+      mask: '98..........................',
+      identifiesChain: false,
+      hasCheckDigit: true,
+    },
+  },
+  { networkId: 'other', name: 'Dino' },
+  { networkId: 'other', name: 'Intermarché' },
+  { networkId: 'other', name: 'Lewiatan' },
 ];

@@ -1,0 +1,89 @@
+import { findAmountTokens } from '@/domain/voucher/amount/amountTokens';
+import { UNIT_PRICES_GROSZE } from '@/domain/voucher/depositSystem';
+import { DIGIT, repairDigits } from '@/domain/voucher/text/digits';
+import { containsPhrase } from '@/domain/voucher/text/fuzzyMatch';
+
+const MAX_ITEM_COUNT = 8;
+const MAX_ITEM_WORD_COUNT = 4;
+
+const COUNT_PATTERN = new RegExp(`(?<![a-z\\d©@]|\\d[.,])(${DIGIT}{1,3}|[|!]) ?(?:x|szt)`);
+const SHORT_CONTAINER_PATTERN = /(?<![a-wyz])(?:but|pet|alu|szklo)(?![a-z])/;
+const CONTAINER_NAMES = ['butelka', 'puszka', 'plastikowa', 'bez kaucji'];
+// These also occur in headings and terms, so they mark an item only after a count.
+const ITEM_WORDS = ['opakowania', 'kaucja', 'plast', 'szkl', 'but', 'pus'];
+
+export interface ItemSum {
+  containerCount: number;
+  grosze: number;
+}
+
+export interface LineItem {
+  /** Empty for an illegible line. Two readings when the count and the line total disagree. */
+  readings: ItemSum[];
+  /** The count times the unit price equals the line total. */
+  isVerified: boolean;
+}
+
+function getUnitPrice(line: string): number {
+  if (containsPhrase(line, ['bez kaucji', 'bez'])) return UNIT_PRICES_GROSZE.nonDeposit;
+  return containsPhrase(line, ['szkl', 'szkto'])
+    ? UNIT_PRICES_GROSZE.glass
+    : UNIT_PRICES_GROSZE.plasticOrCan;
+}
+
+function reconcileItem(count: number | null, unitGrosze: number, amounts: number[]): LineItem {
+  const countReadings =
+    count === null ? [] : [{ containerCount: count, grosze: count * unitGrosze }];
+  if (countReadings.some(({ grosze }) => amounts.includes(grosze)))
+    return { readings: countReadings, isVerified: true };
+
+  const lineTotal = amounts.at(-1);
+  const isUnitPriceOnly = amounts.length === 1 && lineTotal === unitGrosze;
+  if (lineTotal === undefined || isUnitPriceOnly)
+    return { readings: countReadings, isVerified: false };
+  // The container name, which gave `unitGrosze`, can be the misread part.
+  if (count && Object.values(UNIT_PRICES_GROSZE).includes(lineTotal / count)) {
+    return { readings: [{ containerCount: count, grosze: lineTotal }], isVerified: true };
+  }
+  const totalReadings =
+    lineTotal % unitGrosze === 0
+      ? [{ containerCount: lineTotal / unitGrosze, grosze: lineTotal }]
+      : [];
+  return { readings: [...countReadings, ...totalReadings], isVerified: false };
+}
+
+/** Parses a folded line such as `4 x puszka 0.50zl 2,00zl`. Returns null for any other line. */
+export function parseLineItem(line: string): LineItem | null {
+  const countMatch = COUNT_PATTERN.exec(line);
+  const description = countMatch ? line.slice(countMatch.index + countMatch[0].length) : line;
+  const amounts = findAmountTokens(description)
+    .filter((token) => token.hasSeparator || token.hasCurrencySuffix)
+    .map((token) => token.grosze);
+  const namesContainer =
+    SHORT_CONTAINER_PATTERN.test(description) || containsPhrase(description, CONTAINER_NAMES);
+
+  if (!countMatch) {
+    const isSentence = (line.match(/[a-z]{3,}/g) ?? []).length > MAX_ITEM_WORD_COUNT;
+    return namesContainer && !isSentence ? reconcileItem(null, getUnitPrice(line), amounts) : null;
+  }
+  if (!namesContainer && amounts.length === 0 && !containsPhrase(description, ITEM_WORDS))
+    return null;
+  const [, countText = ''] = countMatch;
+  const count = Number(repairDigits(countText.replace(/[|!]/, '1')));
+  return reconcileItem(count, getUnitPrice(description), amounts);
+}
+
+/** Returns every total that the readings of `items` allow: none when an item is illegible. */
+export function listItemSums(items: readonly LineItem[]): ItemSum[] {
+  if (items.length === 0 || items.length > MAX_ITEM_COUNT) return [];
+  return items.reduce<ItemSum[]>(
+    (sums, { readings }) =>
+      sums.flatMap((sum) =>
+        readings.map(({ containerCount, grosze }) => ({
+          containerCount: sum.containerCount + containerCount,
+          grosze: sum.grosze + grosze,
+        })),
+      ),
+    [{ containerCount: 0, grosze: 0 }],
+  );
+}

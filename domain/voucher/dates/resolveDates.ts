@@ -1,0 +1,113 @@
+import type { Payload } from '@/domain/voucher/barcodeLayouts';
+import type { Chain } from '@/domain/voucher/chains';
+import { deriveExpiry, deriveIssueDate } from '@/domain/voucher/dates/periodRules';
+import type { PeriodRules } from '@/domain/voucher/dates/periodRules';
+import { readPrintedDates } from '@/domain/voucher/dates/printedDates';
+import type { PrintedDate } from '@/domain/voucher/dates/printedDates';
+import { findPrintedPeriodDays, isCustomaryPeriod } from '@/domain/voucher/dates/printedPeriod';
+import { getMisreadCost } from '@/domain/voucher/text/digits';
+import type { CalendarDate } from '@/types/calendar';
+import type { CouponSuggestion } from '@/types/couponSuggestion';
+import { addCalendarDays, countDaysBetween } from '@/utils/calendarDate';
+
+const MAX_PERIOD_DAYS = 366;
+const MAX_DATE_COUNT = 8;
+// One arbitrary digit or two similar ones.
+const MAX_MISREAD_COST = 2;
+
+type SuggestedDates = Pick<CouponSuggestion, 'issueDate' | 'expiryDate' | 'expirySource'>;
+
+const NO_DATES: SuggestedDates = { issueDate: null, expiryDate: null, expirySource: null };
+
+function suggestFromIssueDate(issueDate: CalendarDate, rules: PeriodRules): SuggestedDates {
+  return { issueDate, ...deriveExpiry(issueDate, rules) };
+}
+
+function suggestPrintedExpiry(
+  issueDate: CalendarDate | null,
+  expiryDate: CalendarDate,
+): SuggestedDates {
+  return { issueDate, expiryDate, expirySource: 'printedDate' };
+}
+
+/** The printed date is preferred: the timestamp's UTC date can be the day before. */
+function findConfirmedIssueDate(
+  pastDates: readonly PrintedDate[],
+  payload: Payload | undefined,
+): CalendarDate | undefined {
+  const codeDate = payload?.issueDate;
+  if (!codeDate) return undefined;
+  const printedDate = pastDates.find(
+    ({ date }) => date === codeDate || date === addCalendarDays(codeDate, 1),
+  );
+  return printedDate?.date ?? (payload.verifiedCode ? codeDate : undefined);
+}
+
+/** Decides which of two dates is misread when the known period does not connect them. */
+function reconcileDates(
+  issueDate: CalendarDate,
+  expiryDate: CalendarDate,
+  isIssueConfirmed: boolean,
+  rules: PeriodRules,
+): SuggestedDates {
+  const periodDays = countDaysBetween(issueDate, expiryDate);
+  if (isCustomaryPeriod(periodDays)) return suggestPrintedExpiry(issueDate, expiryDate);
+
+  const expected = deriveExpiry(issueDate, rules);
+  const expiryCost =
+    expected.expirySource === 'defaultPeriod'
+      ? Infinity
+      : getMisreadCost(expected.expiryDate, expiryDate);
+  const derivedIssueDate = isIssueConfirmed ? null : deriveIssueDate(expiryDate, rules);
+  const issueCost = derivedIssueDate ? getMisreadCost(derivedIssueDate, issueDate) : Infinity;
+
+  if (Math.min(expiryCost, issueCost) <= MAX_MISREAD_COST) {
+    if (expiryCost === issueCost) return NO_DATES;
+    return expiryCost < issueCost
+      ? suggestFromIssueDate(issueDate, rules)
+      : suggestPrintedExpiry(derivedIssueDate, expiryDate);
+  }
+  if (periodDays > 0 && periodDays <= MAX_PERIOD_DAYS)
+    return suggestPrintedExpiry(issueDate, expiryDate);
+  return isIssueConfirmed ? suggestFromIssueDate(issueDate, rules) : NO_DATES;
+}
+
+/** Cross-checks the code's timestamp, the period and the dates in the folded `lines`. */
+export function resolveDates(
+  lines: readonly string[],
+  chain: Chain | null,
+  payload: Payload | undefined,
+  today: CalendarDate,
+): SuggestedDates {
+  const text = lines.join('\n');
+  const rules = { printedPeriodDays: findPrintedPeriodDays(text), chain, today };
+  const latestExpiryDate = addCalendarDays(today, MAX_PERIOD_DAYS);
+  const dates = readPrintedDates(text, chain, today)
+    .filter(({ date }) => date <= latestExpiryDate)
+    .slice(0, MAX_DATE_COUNT);
+  const pastDates = dates.filter(({ date }) => date <= today);
+  const confirmedIssueDate = findConfirmedIssueDate(pastDates, payload);
+
+  // Two dates that the period connects confirm each other, even when their labels are lost.
+  const issueCandidates = confirmedIssueDate
+    ? [confirmedIssueDate]
+    : [...pastDates.map(({ date }) => date), payload?.issueDate];
+  for (const candidate of issueCandidates) {
+    if (!candidate) continue;
+    const { expiryDate } = deriveExpiry(candidate, rules);
+    if (dates.some(({ date }) => date === expiryDate))
+      return suggestPrintedExpiry(candidate, expiryDate);
+  }
+
+  const expiryDate = dates.find(({ role }) => role === 'expiry')?.date;
+  const issueDate =
+    confirmedIssueDate ??
+    pastDates.find(({ role }) => role === 'issue')?.date ??
+    payload?.issueDate ??
+    pastDates.find(({ role }) => role === 'unlabelled')?.date;
+
+  if (issueDate && expiryDate)
+    return reconcileDates(issueDate, expiryDate, confirmedIssueDate !== undefined, rules);
+  if (expiryDate) return suggestPrintedExpiry(deriveIssueDate(expiryDate, rules), expiryDate);
+  return issueDate ? suggestFromIssueDate(issueDate, rules) : NO_DATES;
+}

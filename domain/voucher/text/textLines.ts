@@ -1,0 +1,23 @@
+import { foldText } from '@/utils/text';
+
+// Several times the length of a voucher with background noise. It bounds the time of every parser.
+const MAX_TEXT_LENGTH = 10_000;
+
+/** Returns the lines that hold a letter or a digit, with whitespace collapsed. */
+export function cleanTextLines(textLines: readonly string[]): string[] {
+  return textLines
+    .join('\n')
+    .slice(0, MAX_TEXT_LENGTH)
+    .split('\n')
+    .map((line) => line.replace(/\s+/g, ' ').trim())
+    .filter((line) => /[a-z\d]/i.test(line));
+}
+
+/** Removes case and diacritics, and maps typographic punctuation to ASCII. */
+export function foldLine(line: string): string {
+  return foldText(line)
+    .replace(/[‐-―−~]/g, '-')
+    .replace(/[„‚]/g, ',')
+    .replace(/[·•]/g, '.')
+    .replace(/×/g, 'x');
+}
