@@ -1,5 +1,21 @@
-import { StackScreen } from '@/components/ui/layout/StackScreen';
+import { CouponEditor } from '@/components/couponForm/CouponEditor';
+import { convertCouponToValues } from '@/domain/couponForm/formValues';
+import { useFormEnvironment } from '@/hooks/couponForm/use-form-environment';
+import { useAppSelector } from '@/hooks/use-store';
+import { selectCouponById } from '@/store/coupons/couponSelectors';
+import type { StackRouteProps } from '@/types/navigation';
 
-export function EditCouponScreen() {
-  return <StackScreen title="EditCoupon">{null}</StackScreen>;
+export function EditCouponScreen({ route }: StackRouteProps<'EditCoupon'>) {
+  const { couponId, scannedBarcode } = route.params;
+  const environment = useFormEnvironment();
+  const coupon = useAppSelector((state) => selectCouponById(state, couponId));
+  if (!coupon) return null;
+
+  return (
+    <CouponEditor
+      initialValues={convertCouponToValues(coupon, environment)}
+      editedCouponId={couponId}
+      scannedBarcode={scannedBarcode}
+    />
+  );
 }

@@ -1,8 +1,9 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { Barcode } from '@/types/barcode';
 import type { CouponStatus } from '@/types/coupon';
-import type { CouponSuggestion } from '@/types/couponSuggestion';
+import type { VoucherCapture } from '@/types/voucherCapture';
 
 export type TabParamList = {
   Wallet: { statusFilter: CouponStatus } | undefined;
@@ -13,11 +14,12 @@ export type TabParamList = {
 
 export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  Scan: undefined;
+  /** With `formRouteKey`, the scan becomes the `scannedBarcode` param of that route. */
+  Scan: { formRouteKey: string } | undefined;
   PhotoRead: undefined;
-  /** Without params, the form is empty for manual entry. */
-  AddCoupon: { suggestion: CouponSuggestion; captureMethod: 'scan' | 'photo' } | undefined;
-  EditCoupon: { couponId: string };
+  /** Without `capture`, the form is empty for manual entry. */
+  AddCoupon: { capture?: VoucherCapture; scannedBarcode?: Barcode } | undefined;
+  EditCoupon: { couponId: string; scannedBarcode?: Barcode };
   CouponDetail: { couponId: string };
   Till: { couponId: string };
   ShareCard: { couponId: string };

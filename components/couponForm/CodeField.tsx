@@ -1,0 +1,81 @@
+import { useRoute } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/components/ui/controls/IconButton';
+import { SegmentedControl } from '@/components/ui/controls/SegmentedControl';
+import { ControlledTextField } from '@/components/ui/form/ControlledTextField';
+import { SPACING } from '@/constants/layout';
+import { MONOSPACE_FONT_FAMILY } from '@/constants/typography';
+import { getTypedCodeValues } from '@/domain/couponForm/codeValues';
+import { describeFieldsReadFromCode } from '@/domain/couponForm/formMessages';
+import { changeCode } from '@/domain/couponForm/formSuggestions';
+import type { CouponFieldProps } from '@/hooks/couponForm/use-coupon-form';
+import { useFormEnvironment } from '@/hooks/couponForm/use-form-environment';
+import { useStackNavigation } from '@/hooks/use-stack-navigation';
+
+const FORMAT_OPTIONS = [
+  { value: 'CODE128', label: 'Code 128' },
+  { value: 'EAN13', label: 'EAN-13' },
+  { value: 'EAN8', label: 'EAN-8' },
+  { value: 'QR', label: 'QR' },
+] as const;
+
+export function CodeField({ control, values, updateValues }: CouponFieldProps) {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const route = useRoute();
+  const environment = useFormEnvironment();
+  const hasCode = values.codeText !== '';
+
+  function applyTypedCode(codeText: string) {
+    updateValues((current) =>
+      changeCode(current, getTypedCodeValues(current, codeText), environment),
+    );
+  }
+
+  function openScanner() {
+    Keyboard.dismiss();
+    navigation.push('Scan', { formRouteKey: route.key });
+  }
+
+  return (
+    <View style={styles.root}>
+      <ControlledTextField
+        multiline
+        control={control}
+        name="codeText"
+        label={t('couponForm.code')}
+        placeholder={t('couponForm.codePlaceholder')}
+        hint={hasCode ? describeFieldsReadFromCode(values, t) : t('couponForm.codeOptional')}
+        autoCapitalize="none"
+        autoCorrect={false}
+        spellCheck={false}
+        returnKeyType="done"
+        submitBehavior="blurAndSubmit"
+        onChangeText={applyTypedCode}
+        style={[styles.textBox, hasCode && styles.monospace]}
+        trailingButton={
+          <IconButton
+            icon="qr-code-scanner"
+            label={t('couponForm.scanCode')}
+            onPress={openScanner}
+          />
+        }
+      />
+      {hasCode && (
+        <SegmentedControl
+          options={FORMAT_OPTIONS}
+          selectedValue={values.format}
+          onSelect={(format) => updateValues(() => ({ format, isFormatInferred: false }))}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { gap: SPACING.sm },
+  textBox: { alignSelf: 'center', maxHeight: 140, fontWeight: '500' },
+  monospace: { fontSize: 13, fontWeight: '700', fontFamily: MONOSPACE_FONT_FAMILY },
+});

@@ -1,0 +1,23 @@
+import { useRef } from 'react';
+import type { View } from 'react-native';
+
+import type { InputName } from '@/domain/couponForm/formErrors';
+
+/** Scrolls the screen to the section that contains an input, also one that cannot take focus. */
+export function useRevealInput() {
+  const screenRef = useRef<{ revealView: (view: View) => void }>(null);
+  const sectionsRef = useRef(new Map<InputName, View | null>());
+
+  function createSectionRef(...inputNames: InputName[]) {
+    return (section: View | null) => {
+      inputNames.forEach((inputName) => sectionsRef.current.set(inputName, section));
+    };
+  }
+
+  function revealInput(inputName: InputName) {
+    const section = sectionsRef.current.get(inputName);
+    if (section) screenRef.current?.revealView(section);
+  }
+
+  return { screenRef, createSectionRef, revealInput };
+}
