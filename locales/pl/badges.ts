@@ -1,1 +1,26 @@
-export const badges = {};
+export const badges = {
+  title: 'Odznaki',
+  items: {
+    firstCoupon: { title: 'Pierwszy bon', rule: 'Wykorzystaj swój pierwszy bon.' },
+    tenCoupons: { title: '10 bonów', rule: 'Wykorzystaj 10 bonów.' },
+    fiftyCoupons: { title: '50 bonów', rule: 'Wykorzystaj 50 bonów.' },
+    hundredZloty: { title: '100 zł', rule: 'Odzyskaj łącznie 100 zł.' },
+    threeMonthStreak: {
+      title: '3 miesiące z rzędu',
+      rule: 'Wykorzystaj bon w każdym z trzech kolejnych miesięcy.',
+    },
+    noLossMonth: {
+      title: 'Miesiąc bez strat',
+      rule: 'Wykorzystaj co najmniej 3 bony w jednym miesiącu i nie pozwól, by któryś w nim wygasł.',
+    },
+  },
+  progress: '{{value}} z {{target}}',
+  amountProgress: '{{value}} ze {{target}}',
+  blockedBy: {
+    activeCoupon: 'Wykorzystaj bony wygasające w tym miesiącu',
+    expiredCoupon: 'Spróbuj za miesiąc',
+  },
+  locked: 'Do zdobycia: {{caption}}',
+  unlocked: 'Zdobyta {{caption}}',
+  celebration: 'Nowa odznaka',
+};

@@ -1,4 +1,7 @@
+/** A4 and its margin on every side, in points. */
+export const PDF_PAGE = { width: 595, height: 842, margin: 36 } as const;
+
 export interface PdfPrinter {
-  /** Renders `html` on A4 pages and returns the URI of a temporary file. */
+  /** Renders `html`, which must set no page margins, on PDF_PAGE. Returns a temporary file's URI. */
   printToFile: (html: string) => Promise<string>;
 }
