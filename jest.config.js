@@ -23,6 +23,22 @@ const sharedConfig = {
   modulePathIgnorePatterns: ['<rootDir>/output'],
 };
 
+const nativeConfig = {
+  ...sharedConfig,
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+  setupFilesAfterEnv: [
+    '<rootDir>/test/support/setupPropertyTests.ts',
+    '<rootDir>/test/support/setupNativeTests.ts',
+    '<rootDir>/test/support/notifeeNativeModule.ts',
+  ],
+  transform: { '\\.(pmtiles|pbf)$': 'jest-expo/src/preset/assetFileTransformer.js' },
+  transformIgnorePatterns: [
+    `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
+    '/node_modules/(react-native-worklets/plugin|@react-native/babel-preset)/',
+  ],
+};
+
 module.exports = {
   // The first test of a run also transforms React Native when the cache is cold.
   testTimeout: 300_000,
@@ -33,24 +49,19 @@ module.exports = {
       testEnvironment: 'node',
       testMatch: ['<rootDir>/test/**/*.test.ts'],
       setupFilesAfterEnv: ['<rootDir>/test/support/setupPropertyTests.ts'],
-      transformIgnorePatterns: ['/node_modules/(?!nanoid)'],
+      transformIgnorePatterns: ['/node_modules/(?!nanoid|pbf|@mapbox)'],
     },
     {
-      ...sharedConfig,
-      displayName: 'native',
+      ...nativeConfig,
+      displayName: 'ios',
       preset: 'jest-expo',
-      testMatch: ['<rootDir>/test/**/*.test.tsx'],
-      resolver: 'react-native-worklets/jest/resolver.js',
-      setupFiles: ['react-native-gesture-handler/jestSetup.js'],
-      setupFilesAfterEnv: [
-        '<rootDir>/test/support/setupPropertyTests.ts',
-        '<rootDir>/test/support/setupNativeTests.ts',
-      ],
-      transform: { '\\.(pmtiles|pbf)$': 'jest-expo/src/preset/assetFileTransformer.js' },
-      transformIgnorePatterns: [
-        `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
-        '/node_modules/(react-native-worklets/plugin|@react-native/babel-preset)/',
-      ],
+      testMatch: ['<rootDir>/test/**/*.test.tsx', '!**/*.android.test.tsx'],
+    },
+    {
+      ...nativeConfig,
+      displayName: 'android',
+      preset: 'jest-expo/android',
+      testMatch: ['<rootDir>/test/**/*.{android,platforms}.test.tsx'],
     },
   ],
 };

@@ -1,6 +1,7 @@
 import { DEFAULT_SETTINGS } from '@/constants/defaultSettings';
 import { createFakeStorage } from '@/dev/fakes/fakeStorage';
 import { getScenario } from '@/dev/scenarios';
+import { findNewBadges } from '@/domain/badges/badgeRules';
 import { asyncKeyValueStorage } from '@/services/system/asyncKeyValueStorage';
 import { writeRevision } from '@/store/persistence/revisionStorage';
 import { serializeState } from '@/store/persistence/stateSerialization';
@@ -9,11 +10,9 @@ import type { KeyValueStorage } from '@/types/services/keyValueStorage';
 /** A named scenario starts afresh in memory. Without one, changes survive a reload. */
 export async function createDevStorage(scenarioName: string | undefined): Promise<KeyValueStorage> {
   const { createCoupons, storageFault } = getScenario(scenarioName);
-  const initialState = serializeState({
-    coupons: createCoupons(),
-    settings: DEFAULT_SETTINGS,
-    badges: [],
-  });
+  const coupons = createCoupons();
+  const badges = findNewBadges(coupons, []);
+  const initialState = serializeState({ coupons, settings: DEFAULT_SETTINGS, badges });
 
   if (scenarioName === undefined) {
     const keys = await asyncKeyValueStorage.getAllKeys();

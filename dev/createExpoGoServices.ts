@@ -14,7 +14,7 @@ export async function createExpoGoServices(): Promise<Services> {
     ...createExpoSdkServices(),
     MachineMapView: FakeMapView,
     notifier: createFakeNotifier(scenario),
-    photoReader: createFakePhotoReader(scenario),
+    photoReader: createFakePhotoReader(),
     storage: await createDevStorage(scenarioName),
   };
 }

@@ -2,6 +2,7 @@ import { startOfTomorrow } from 'date-fns/startOfTomorrow';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
+import { useServices } from '@/hooks/use-services';
 import { useAppDispatch } from '@/hooks/use-store';
 import { resumeApp, setToday } from '@/store/actions';
 import { loadStoredState } from '@/store/persistence/loadStoredState';
@@ -10,10 +11,13 @@ import { getCalendarDate } from '@/utils/calendarDate';
 /** Reports launch, resume and midnight to the store. */
 export function useAppLifecycle(): void {
   const dispatch = useAppDispatch();
+  const { photoReader } = useServices();
 
   useEffect(() => {
     void dispatch(loadStoredState());
-  }, [dispatch]);
+    // A kill during Photo read leaves its photo in the cache. The next launch retries a failure.
+    photoReader.deleteTemporaryPhotos().catch(() => undefined);
+  }, [dispatch, photoReader]);
 
   useEffect(() => {
     let midnightTimer: ReturnType<typeof setTimeout> | undefined;

@@ -34,3 +34,8 @@ export const I18N_INSTANCES: Record<Language, i18n> = {
 export function getTranslator(language: Language): TFunction {
   return I18N_INSTANCES[language].t;
 }
+
+/** Returns the first supported language in `languageCodes`, or English. */
+export function resolveLanguage(languageCodes: readonly string[]): Language {
+  return languageCodes.find((code) => code === 'pl' || code === 'en') ?? 'en';
+}

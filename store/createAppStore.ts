@@ -1,9 +1,12 @@
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 
+import { registerBadgeListeners } from '@/store/badges/badgeListeners';
 import { registerPendingDeleteListener } from '@/store/coupons/pendingDeleteListener';
 import { registerDeviceListeners } from '@/store/deviceListeners';
 import { readDeviceState } from '@/store/deviceSlice';
+import { registerMachineListeners } from '@/store/machines/machineListeners';
 import { registerSaveListeners } from '@/store/persistence/saveListeners';
+import { registerReminderListeners } from '@/store/reminders/reminderListeners';
 import { rootReducer } from '@/store/rootReducer';
 import type { AppDispatch, RootState } from '@/store/storeTypes';
 import type { Services } from '@/types/services/services';
@@ -29,8 +32,11 @@ export function createAppStore(services: Services) {
   });
 
   registerDeviceListeners(startListening);
+  registerBadgeListeners(startListening);
+  registerMachineListeners(startListening);
   registerPendingDeleteListener(startListening);
   registerSaveListeners(startListening);
+  registerReminderListeners(startListening);
 
   return store;
 }

@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import { resolveLanguage } from '@/locales/i18n';
 import { setToday } from '@/store/actions';
 import type { CalendarDate } from '@/types/calendar';
 import type { OperatingSystem } from '@/types/services/operatingSystem';
@@ -12,10 +13,10 @@ interface DeviceState {
 }
 
 export function readDeviceState(operatingSystem: OperatingSystem): DeviceState {
-  const language = operatingSystem
-    .getLanguageCodes()
-    .find((code) => code === 'pl' || code === 'en');
-  return { today: getCalendarDate(new Date()), language: language ?? 'en' };
+  return {
+    today: getCalendarDate(new Date()),
+    language: resolveLanguage(operatingSystem.getLanguageCodes()),
+  };
 }
 
 // createAppStore preloads this slice with readDeviceState.

@@ -1,11 +1,10 @@
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { formatISO } from 'date-fns/formatISO';
 import { isExists } from 'date-fns/isExists';
 
 import type { CalendarDate } from '@/types/calendar';
 
-const CALENDAR_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
+const CALENDAR_DATE_PATTERN = /^(19|20|21)\d{2}-\d{2}-\d{2}$/;
 
 function splitCalendarDate(date: CalendarDate): { year: number; monthIndex: number; day: number } {
   return {
@@ -17,7 +16,9 @@ function splitCalendarDate(date: CalendarDate): { year: number; monthIndex: numb
 
 /** Returns the local calendar day that contains `instant`. */
 export function getCalendarDate(instant: Date): CalendarDate {
-  return formatISO(instant, { representation: 'date' });
+  const month = String(instant.getMonth() + 1).padStart(2, '0');
+  const day = String(instant.getDate()).padStart(2, '0');
+  return `${instant.getFullYear()}-${month}-${day}`;
 }
 
 /** Returns the instant at which the local clock shows `hour`:`minute` on `date`. */
@@ -35,7 +36,7 @@ export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate)
   return differenceInCalendarDays(getLocalTime(endDate), getLocalTime(startDate));
 }
 
-/** True when `text` has the form `YYYY-MM-DD` and names an existing day. */
+/** True when `text` has the form `YYYY-MM-DD` and names a day of the years 1900 to 2199. */
 export function isCalendarDate(text: string): boolean {
   const { year, monthIndex, day } = splitCalendarDate(text);
   return CALENDAR_DATE_PATTERN.test(text) && isExists(year, monthIndex, day);

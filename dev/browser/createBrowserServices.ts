@@ -17,6 +17,11 @@ export async function createBrowserServices(): Promise<Services> {
   Object.assign(TextInput.State, {
     currentlyFocusedInput: () => document.querySelector('input:focus, textarea:focus'),
   });
+  // On a phone, a multiline TextInput grows with its text.
+  document.head.insertAdjacentHTML(
+    'beforeend',
+    '<style>textarea { field-sizing: content }</style>',
+  );
 
   const scenarioName = new URLSearchParams(window.location.search).get('scenario') ?? undefined;
   const services: Services = {

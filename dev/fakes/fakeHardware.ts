@@ -15,6 +15,6 @@ export function createFakeHardware(conditions: DeviceConditions) {
     locationSource: createFakeLocationSource(conditions),
     machineSource: createFakeMachineSource(conditions),
     notifier: createFakeNotifier(conditions),
-    photoReader: createFakePhotoReader(conditions),
+    photoReader: createFakePhotoReader(),
   };
 }

@@ -43,3 +43,15 @@ export function revertRedemption(coupon: Coupon, now: Timestamp): Coupon {
   if (coupon.status !== 'redeemed') return coupon;
   return recordUserChange({ ...coupon, status: 'active', redeemedAt: null }, now);
 }
+
+/** Returns the same object when the ids are current. Scheduling is not a user change. */
+export function applyNotificationIds(
+  coupon: Coupon,
+  reminders: readonly { id: string }[] = [],
+): Coupon {
+  const { notificationIds } = coupon;
+  const isCurrent =
+    reminders.length === notificationIds.length &&
+    reminders.every(({ id }) => notificationIds.includes(id));
+  return isCurrent ? coupon : { ...coupon, notificationIds: reminders.map(({ id }) => id) };
+}

@@ -26,6 +26,4 @@ export const wallet = {
       description: 'Show a coupon at the till and mark it as redeemed.',
     },
   },
-  remindersOff: 'Reminders are off',
-  enableReminders: 'Turn on',
 };

@@ -26,6 +26,4 @@ export const wallet = {
       description: 'Pokaż bon przy kasie i oznacz go jako wykorzystany.',
     },
   },
-  remindersOff: 'Przypomnienia są wyłączone',
-  enableReminders: 'Włącz',
 };

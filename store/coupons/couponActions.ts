@@ -1,6 +1,7 @@
 import { createAction } from '@reduxjs/toolkit';
 
 import type { CouponFields } from '@/types/coupon';
+import type { PendingReminder } from '@/types/services/notifier';
 
 /** Adds the current time to an action's payload, so that reducers stay pure. */
 function addCurrentTime<Payload extends object>(payload: Payload) {
@@ -29,3 +30,10 @@ export const undoRedemption = createAction('coupons/undoRedemption', (couponId: 
 export const requestDelete = createAction<string>('coupons/requestDelete');
 export const undoDelete = createAction<string>('coupons/undoDelete');
 export const commitDelete = createAction<string>('coupons/commitDelete');
+
+export const setNotificationIds = createAction(
+  'coupons/setNotificationIds',
+  (reminders: readonly PendingReminder[]) => ({
+    payload: reminders.map(({ id, couponId }) => ({ id, couponId })),
+  }),
+);

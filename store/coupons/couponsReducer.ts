@@ -2,6 +2,7 @@ import type { UnknownAction } from '@reduxjs/toolkit';
 
 import {
   applyEdit,
+  applyNotificationIds,
   applyRedemption,
   buildCoupon,
   refreshStatus,
@@ -13,9 +14,11 @@ import {
   commitDelete,
   editCoupon,
   redeemCoupon,
+  setNotificationIds,
   undoRedemption,
 } from '@/store/coupons/couponActions';
 import type { Coupon } from '@/types/coupon';
+import { groupItems } from '@/utils/groupItems';
 
 type Coupons = readonly Coupon[];
 type CouponUpdater = (coupon: Coupon) => Coupon;
@@ -57,6 +60,12 @@ export function reduceCoupons(coupons: Coupons = [], action: UnknownAction): Cou
   if (undoRedemption.match(action)) {
     const { couponId, now } = action.payload;
     return updateCouponById(coupons, couponId, (coupon) => revertRedemption(coupon, now));
+  }
+  if (setNotificationIds.match(action)) {
+    const remindersByCouponId = groupItems(action.payload, (reminder) => reminder.couponId);
+    return updateEachCoupon(coupons, (coupon) =>
+      applyNotificationIds(coupon, remindersByCouponId.get(coupon.id)),
+    );
   }
   if (commitDelete.match(action)) {
     return coupons.filter((coupon) => coupon.id !== action.payload);

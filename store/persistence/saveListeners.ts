@@ -2,6 +2,7 @@ import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 
 import { restoreState } from '@/store/actions';
+import { setNotificationIds } from '@/store/coupons/couponActions';
 import { reportSaveFailure, reportSaveSuccess } from '@/store/persistence/persistenceSlice';
 import { writeRevision } from '@/store/persistence/revisionStorage';
 import { serializeState } from '@/store/persistence/stateSerialization';
@@ -19,6 +20,8 @@ function isSaveRequired(
   previousState: RootState,
 ): boolean {
   if (state.persistence.loadStatus !== 'loaded' || restoreState.match(action)) return false;
+  // notificationIds are read from the system again at every launch.
+  if (setNotificationIds.match(action)) return false;
   if (retrySave.match(action)) return state.persistence.hasSaveFailed;
   return !shallowEqual(selectPersistedState(state), selectPersistedState(previousState));
 }

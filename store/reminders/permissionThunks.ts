@@ -1,4 +1,4 @@
-import { setReminderPermissions } from '@/store/reminders/remindersSlice';
+import { requestReminderUpdate, setReminderPermissions } from '@/store/reminders/remindersSlice';
 import type { AppThunk } from '@/store/storeTypes';
 
 export function refreshReminderPermissions(): AppThunk<Promise<void>> {
@@ -11,14 +11,17 @@ export function refreshReminderPermissions(): AppThunk<Promise<void>> {
   };
 }
 
+export function requestNotificationPermission(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { notifier }) => {
+    await notifier.requestPermission();
+    dispatch(requestReminderUpdate());
+  };
+}
+
 /** Shows the system prompt while the system allows it, and opens the system settings otherwise. */
 export function enableNotifications(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { notifier }) => {
-    if (getState().reminders.permissionStatus !== 'undetermined') {
-      await notifier.openNotificationSettings();
-      return;
-    }
-    await notifier.requestPermission();
-    await dispatch(refreshReminderPermissions());
-  };
+  return (dispatch, getState, { notifier }) =>
+    getState().reminders.permissionStatus === 'undetermined'
+      ? dispatch(requestNotificationPermission())
+      : notifier.openNotificationSettings();
 }

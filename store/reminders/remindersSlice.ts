@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { ExactAlarmStatus } from '@/types/services/notifier';
 import type { PermissionStatus } from '@/types/services/permission';
@@ -9,19 +9,40 @@ interface ReminderPermissions {
   exactAlarmStatus: ExactAlarmStatus;
 }
 
-const initialState: ReminderPermissions = {
+interface RemindersState extends ReminderPermissions {
+  /** True at launch, because an Android force-stop clears alarms that are still listed as pending. */
+  isFullRescheduleRequired: boolean;
+  hasSchedulingFailed: boolean;
+}
+
+const initialState: RemindersState = {
   permissionStatus: null,
   exactAlarmStatus: 'notRequired',
+  isFullRescheduleRequired: true,
+  hasSchedulingFailed: false,
 };
 
 export const remindersSlice = createSlice({
   name: 'reminders',
   initialState,
   reducers: {
-    setReminderPermissions: (reminders, action: PayloadAction<ReminderPermissions>) => {
-      Object.assign(reminders, action.payload);
+    setReminderPermissions: (reminders, { payload }: PayloadAction<ReminderPermissions>) => {
+      // The alarm type is fixed when a reminder is scheduled.
+      if (payload.exactAlarmStatus !== reminders.exactAlarmStatus)
+        reminders.isFullRescheduleRequired = true;
+      Object.assign(reminders, payload);
+    },
+    reportSchedulingSuccess: (reminders) => {
+      reminders.isFullRescheduleRequired = false;
+      reminders.hasSchedulingFailed = false;
+    },
+    reportSchedulingFailure: (reminders) => {
+      reminders.hasSchedulingFailed = true;
     },
   },
 });
 
-export const { setReminderPermissions } = remindersSlice.actions;
+export const { setReminderPermissions, reportSchedulingSuccess, reportSchedulingFailure } =
+  remindersSlice.actions;
+
+export const requestReminderUpdate = createAction('reminders/requestReminderUpdate');

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useImperativeHandle, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 
@@ -7,11 +7,17 @@ import { ToastStack } from '@/components/ui/feedback/ToastStack';
 import { ScreenTitle } from '@/components/ui/text/ScreenTitle';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/layout';
 import { createStylesHook } from '@/hooks/use-palette';
-import { useRevealFocusedInput } from '@/hooks/use-reveal-focused-input';
 import { useScreenInsets } from '@/hooks/use-screen-insets';
+import { useScrollIntoView } from '@/hooks/use-scroll-into-view';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
 
+export interface StackScreenHandle {
+  /** Scrolls a descendant to the top of the screen. */
+  revealView: (view: View) => void;
+}
+
 interface StackScreenProps {
+  ref?: Ref<StackScreenHandle>;
   title?: string;
   hasBackButton?: boolean;
   headerActions?: ReactNode;
@@ -21,6 +27,7 @@ interface StackScreenProps {
 }
 
 export function StackScreen({
+  ref,
   title,
   hasBackButton = true,
   headerActions,
@@ -31,7 +38,8 @@ export function StackScreen({
   const styles = useStyles();
   const insets = useScreenInsets();
   const navigation = useStackNavigation();
-  const { scrollViewRef, contentRef, revealFocusedInput } = useRevealFocusedInput();
+  const { scrollViewRef, contentRef, revealView, revealFocusedInput } = useScrollIntoView();
+  useImperativeHandle(ref, () => ({ revealView }));
 
   return (
     <KeyboardAvoidingView

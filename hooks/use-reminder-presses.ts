@@ -1,0 +1,33 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'react-redux';
+
+import { useServices } from '@/hooks/use-services';
+import { useStackNavigation } from '@/hooks/use-stack-navigation';
+import { useShowToast } from '@/hooks/use-toasts';
+import { selectVisibleCoupons } from '@/store/coupons/couponSelectors';
+import type { RootState } from '@/store/storeTypes';
+
+/** Opens the coupon of a pressed reminder, or the Wallet for a merged reminder or a deleted coupon. */
+export function useReminderPresses(): void {
+  const { t } = useTranslation();
+  const { notifier } = useServices();
+  const navigation = useStackNavigation();
+  const store = useStore<RootState>();
+  const showToast = useShowToast();
+
+  const openReminderTarget = useEffectEvent((couponId: string | null) => {
+    const coupon = selectVisibleCoupons(store.getState()).find(({ id }) => id === couponId);
+    if (coupon) {
+      navigation.navigate('CouponDetail', { couponId: coupon.id });
+      return;
+    }
+    navigation.popTo('Tabs', { screen: 'Wallet', params: { statusFilter: 'active' } });
+    if (couponId !== null) showToast({ message: t('reminders.couponMissing') });
+  });
+
+  useEffect(
+    () => notifier.subscribeToPresses((couponId) => openReminderTarget(couponId)),
+    [notifier],
+  );
+}

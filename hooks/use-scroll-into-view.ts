@@ -1,0 +1,26 @@
+import { useRef } from 'react';
+import { TextInput, type ScrollView, type View } from 'react-native';
+
+// Leaves room for a field's label above its input.
+const TOP_MARGIN = 48;
+
+/** Call `revealFocusedInput` from the scroll view's `onLayout`, which the keyboard triggers. */
+export function useScrollIntoView() {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+
+  function revealView(view: Pick<View, 'measureLayout'>) {
+    if (!contentRef.current) return;
+    view.measureLayout(contentRef.current, (_left, top) => {
+      scrollViewRef.current?.scrollTo({ y: Math.max(0, top - TOP_MARGIN) });
+    });
+  }
+
+  function revealFocusedInput() {
+    const focusedInput = TextInput.State.currentlyFocusedInput();
+    // An input inside a sheet is not a descendant, and the sheet moves it itself.
+    if (focusedInput && contentRef.current?.contains(focusedInput)) revealView(focusedInput);
+  }
+
+  return { scrollViewRef, contentRef, revealView, revealFocusedInput };
+}
