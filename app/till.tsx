@@ -1,5 +1,28 @@
-import { StackScreen } from '@/components/ui/layout/StackScreen';
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
 
-export function TillScreen() {
-  return <StackScreen title="Till">{null}</StackScreen>;
+import { MissingCouponScreen } from '@/components/couponDetail/MissingCouponScreen';
+import { TillView } from '@/components/till/TillView';
+import { ColorSchemeContext } from '@/hooks/use-palette';
+import { useAppSelector } from '@/hooks/use-store';
+import { selectCouponById } from '@/store/coupons/couponSelectors';
+import type { StackRouteProps } from '@/types/navigation';
+
+/** Black on white in both colour schemes, because scanners need that contrast. */
+export function TillScreen({ navigation, route }: StackRouteProps<'Till'>) {
+  const isFocused = useIsFocused();
+  const coupon = useAppSelector((state) => selectCouponById(state, route.params.couponId));
+  if (!coupon) return <MissingCouponScreen />;
+
+  function closeTill() {
+    // The screen still receives taps while it animates out.
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  return (
+    <ColorSchemeContext value="light">
+      {isFocused && <StatusBar style="dark" />}
+      <TillView key={coupon.id} openedCoupon={coupon} onClose={closeTill} />
+    </ColorSchemeContext>
+  );
 }

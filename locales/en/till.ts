@@ -1,1 +1,30 @@
-export const till = {};
+export const till = {
+  title: 'At the till',
+  pageTitle: 'Coupon {{pageNumber}} of {{pageCount}} · total\u00A0{{total}}',
+  previousPage: 'Previous coupon',
+  nextPage: 'Next coupon',
+  rotate: 'Rotate the code',
+  dim: 'Tap to dim the screen',
+  brighten: 'Tap for full brightness',
+  redeem: 'Redeemed?',
+  showNext: 'Show next',
+  undoPrevious: 'Undo previous',
+  codeTooLong:
+    'This code is too long for the screen. Show the paper coupon or have the code typed in.',
+  help: {
+    title: 'Till can’t read the code?',
+    narrow: 'Make the code narrower',
+    widen: 'Make the code wider',
+    widthHint: 'Some scanners need a smaller code',
+    showVertically: 'Show the code vertically',
+    showHorizontally: 'Show the code horizontally',
+    rotationHint: 'A vertical code has more room',
+    enableFnc1: 'Turn FNC1 on',
+    disableFnc1: 'Turn FNC1 off',
+    fnc1Hint: 'A hidden character. Try this if the till beeps but rejects the code',
+    enlargeDigits: 'Show large digits',
+    reduceDigits: 'Show small digits',
+    digitsHint: 'The cashier can type them in',
+    usePaper: 'Still nothing? Hand over the paper coupon. Some tills can’t read a phone screen.',
+  },
+};

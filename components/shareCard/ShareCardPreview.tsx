@@ -1,0 +1,52 @@
+import type { Ref } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { ShareCardContent } from '@/components/shareCard/ShareCardContent';
+import { RADII, SPACING } from '@/constants/layout';
+import { SHARE_CARD_SIZE } from '@/constants/shareCard';
+import { ColorSchemeContext } from '@/hooks/use-palette';
+import type { Coupon } from '@/types/coupon';
+
+// A fraction of the window height that keeps the whole card above the footer on a small phone.
+const MAX_HEIGHT_RATIO = 0.53;
+
+interface ShareCardPreviewProps {
+  coupon: Coupon;
+  cardRef: Ref<View>;
+}
+
+/**
+ * The view at `cardRef` measures SHARE_CARD_SIZE in physical pixels, so a capture does not resample
+ * the barcode. Only its parent is scaled to fit the screen.
+ */
+export function ShareCardPreview({ coupon, cardRef }: ShareCardPreviewProps) {
+  const { width: windowWidth, height: windowHeight, scale: pixelRatio } = useWindowDimensions();
+  const width = SHARE_CARD_SIZE.width / pixelRatio;
+  const height = SHARE_CARD_SIZE.height / pixelRatio;
+  const scale = Math.min(
+    (windowWidth - 2 * SPACING.lg) / width,
+    (windowHeight * MAX_HEIGHT_RATIO) / height,
+  );
+
+  return (
+    <View style={[styles.frame, { width: width * scale, height: height * scale }]}>
+      <View style={{ transform: [{ scale }] }}>
+        <View ref={cardRef} collapsable={false} style={{ width, height }}>
+          <ColorSchemeContext value="dark">
+            <ShareCardContent coupon={coupon} pixelSize={1 / pixelRatio} />
+          </ColorSchemeContext>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: RADII.sheet,
+  },
+});
