@@ -1,0 +1,81 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/components/ui/controls/IconButton';
+import { ScreenTitle } from '@/components/ui/text/ScreenTitle';
+import { SPACING } from '@/constants/layout';
+import { useScreenInsets } from '@/hooks/use-screen-insets';
+import { useServices } from '@/hooks/use-services';
+import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
+import { useShowToast } from '@/hooks/use-toasts';
+import { requestUserLocation } from '@/store/machines/locationThunks';
+import { selectUserPosition } from '@/store/machines/searchSelectors';
+import type { Coordinates } from '@/types/coordinates';
+
+interface MapHeaderProps {
+  hasControls: boolean;
+  onOpenCityPicker: () => void;
+  onPositionFound: (position: Coordinates) => void;
+}
+
+export function MapHeader({ hasControls, onOpenCityPicker, onPositionFound }: MapHeaderProps) {
+  const { t } = useTranslation();
+  const { operatingSystem } = useServices();
+  const insets = useScreenInsets();
+  const dispatch = useAppDispatch();
+  const showToast = useShowToast();
+  const isLocating = useAppSelector((state) => state.machines.isLocating);
+  const hasPosition = useAppSelector((state) => selectUserPosition(state) !== null);
+
+  async function locateUser() {
+    const location = await dispatch(requestUserLocation());
+    if (location.status === 'found') {
+      onPositionFound(location.position);
+    } else if (location.status === 'denied') {
+      showToast({
+        message: t('map.status.denied.title'),
+        action: { label: t('common.openSettings'), onPress: operatingSystem.openAppSettings },
+      });
+    } else if (location.status !== 'undetermined') {
+      showToast({ message: t(`map.status.${location.status}.title`) });
+    }
+  }
+
+  return (
+    <View style={[styles.root, { top: insets.top + SPACING.lg }]}>
+      <View style={styles.titleColumn}>
+        <ScreenTitle title={t('common.tabs.Map')} />
+      </View>
+      {hasControls && (
+        <>
+          <IconButton
+            variant="surface"
+            icon="search"
+            label={t('map.searchCity')}
+            onPress={onOpenCityPicker}
+          />
+          <IconButton
+            variant="surface"
+            icon={hasPosition ? 'my-location' : 'location-searching'}
+            label={t('map.showMyLocation')}
+            isDisabled={isLocating}
+            onPress={locateUser}
+          />
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: {
+    position: 'absolute',
+    left: SPACING.lg,
+    right: SPACING.lg,
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
+  titleColumn: { flex: 1, pointerEvents: 'none' },
+});

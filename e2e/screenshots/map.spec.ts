@@ -1,0 +1,154 @@
+import { test } from '@/e2e/support/fixtures';
+
+const TILE_RENDER_TIMEOUT_MS = 2500;
+
+function configureService(page, serviceName, fields) {
+  return page.evaluate(
+    ([name, values]) => void Object.assign(window.kapselServices[name], values),
+    [serviceName, fields],
+  );
+}
+
+function setPosition(page, position) {
+  return configureService(page, 'locationSource', {
+    positionResult: { status: 'found', position },
+  });
+}
+
+test('captures the results and their cached states', async ({
+  page,
+  t,
+  launchScenario,
+  openTab,
+  pressButton,
+  saveScreenshot,
+}) => {
+  await launchScenario('sample');
+  await openTab('Map');
+  await page.waitForTimeout(TILE_RENDER_TIMEOUT_MS);
+  await saveScreenshot('map-results');
+  await pressButton(t('map.sheet.expand'));
+  await saveScreenshot('map-expanded');
+  await page.getByRole('button', { name: /^Aldi, 4/ }).click();
+  await saveScreenshot('map-selected');
+
+  await configureService(page, 'machineSource', { outcome: 'unreachable' });
+  await setPosition(page, { lat: 50.075, lon: 19.95 });
+  await pressButton(t('map.showMyLocation'));
+  await saveScreenshot('map-cached');
+  await setPosition(page, { lat: 52.23, lon: 21.012 });
+  await pressButton(t('map.showMyLocation'));
+  await saveScreenshot('map-other-area');
+  await configureService(page, 'locationSource', { positionResult: { status: 'disabled' } });
+  await pressButton(t('map.showMyLocation'));
+  await saveScreenshot('map-cached-without-location');
+});
+
+test('captures each state without results', async ({
+  page,
+  t,
+  launchScenario,
+  openTab,
+  pressButton,
+  saveScreenshot,
+}) => {
+  await launchScenario('empty');
+  await openTab('Map');
+  await page.waitForTimeout(TILE_RENDER_TIMEOUT_MS);
+  await saveScreenshot('map-location-explanation');
+  await configureService(page, 'locationSource', { positionResult: { status: 'disabled' } });
+  await pressButton(t('map.allowLocation'));
+  await saveScreenshot('map-location-off');
+  await configureService(page, 'locationSource', { positionResult: { status: 'unavailable' } });
+  await pressButton(t('common.retry'));
+  await saveScreenshot('map-location-timeout');
+
+  await setPosition(page, { lat: 49.21, lon: 22.33 });
+  await configureService(page, 'machineSource', { outcome: 'timeout' });
+  await pressButton(t('common.retry'));
+  await saveScreenshot('map-loading');
+  await page.getByText(t('map.status.unreachable.description')).waitFor();
+  await saveScreenshot('map-offline');
+  await configureService(page, 'machineSource', { outcome: 'success', recordCount: 0 });
+  await pressButton(t('common.retry'));
+  await saveScreenshot('map-empty');
+  await configureService(page, 'machineSource', { outcome: 'refused' });
+  await setPosition(page, { lat: 52.23, lon: 21.012 });
+  await pressButton(t('map.showMyLocation'));
+  await saveScreenshot('map-refused');
+});
+
+test('captures the city picker', async ({
+  page,
+  t,
+  launchScenario,
+  openTab,
+  pressButton,
+  saveScreenshot,
+}) => {
+  await launchScenario('denied');
+  await openTab('Map');
+  await page.waitForTimeout(TILE_RENDER_TIMEOUT_MS);
+  await saveScreenshot('map-location-denied');
+  await pressButton(t('map.cityPicker.title'));
+  await saveScreenshot('map-city-picker');
+  await page.getByLabel(t('map.cityPicker.label')).fill('xyz');
+  await saveScreenshot('map-city-no-match');
+  await page.getByLabel(t('map.cityPicker.label')).fill('lodz');
+  await saveScreenshot('map-city-search');
+  await pressButton('Łódź, łódzkie');
+  await saveScreenshot('map-city');
+});
+
+test('captures 150 results with the longest text and totals', async ({
+  page,
+  t,
+  launchScenario,
+  openTab,
+  pressButton,
+  saveScreenshot,
+}) => {
+  await launchScenario('extreme');
+  await page.evaluate(() => {
+    const { machineSource } = window.kapselServices;
+    const { fetchMachines } = machineSource;
+    machineSource.recordCount = 150;
+    machineSource.fetchMachines = async (center) => {
+      const result = await fetchMachines(center);
+      Object.assign(result.machines.at(-2), {
+        name: 'Carrefour Hipermarket <b>Galeria Konstantynopolitańczykowianeczka</b>',
+        address: 'Aleja Generała Tadeusza Bora-Komorowskiego 141A/12',
+        openingHours: 'Mo-Th 06:00-22:00; Fr-Sa 06:00-23:00; Su 09:00-20:00; PH off',
+      });
+      return result;
+    };
+  });
+  await openTab('Map');
+  await page.waitForTimeout(TILE_RENDER_TIMEOUT_MS);
+  await saveScreenshot('map-extreme');
+  await pressButton(t('map.sheet.expand'));
+  await saveScreenshot('map-extreme-expanded');
+});
+
+test('captures a failed map view and a filter without matches', async ({
+  page,
+  t,
+  launchScenario,
+  openTab,
+  saveScreenshot,
+}) => {
+  await launchScenario('sample');
+  await page.evaluate(() => {
+    const services = window.kapselServices;
+    const { fetchMachines } = services.machineSource;
+    services.MachineMapView = ({ onLoadError }) => void setTimeout(onLoadError);
+    services.machineSource.fetchMachines = async (center) => {
+      const { machines } = await fetchMachines(center);
+      return { status: 'success', machines: machines.filter(({ kind }) => kind === 'store') };
+    };
+  });
+  await openTab('Map');
+  await saveScreenshot('map-view-failure');
+  await page.getByRole('radio', { name: t('map.filter.confirmed', { total: 0 }) }).click();
+  await saveScreenshot('map-filter-empty');
+});
