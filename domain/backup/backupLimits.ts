@@ -1,0 +1,2 @@
+export const MAX_BACKUP_BYTE_COUNT = 20 * 1024 * 1024;
+export const MAX_BACKUP_COUPON_COUNT = 20_000;
