@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+
+import { ActionRow } from '@/components/settings/ActionRow';
+import { LanguageRow } from '@/components/settings/LanguageRow';
+import { SettingsGroup } from '@/components/settings/SettingsGroup';
+import { useExclusiveTask } from '@/hooks/settings/use-exclusive-task';
+import { useServices } from '@/hooks/use-services';
+import { useStackNavigation } from '@/hooks/use-stack-navigation';
+import { useShowToast } from '@/hooks/use-toasts';
+
+export function AppSection() {
+  const { t } = useTranslation();
+  const { operatingSystem } = useServices();
+  const navigation = useStackNavigation();
+  const showToast = useShowToast();
+  const { startTask: shareApp } = useExclusiveTask(
+    () => operatingSystem.shareText(t('settings.app.shareMessage')),
+    () => showToast({ message: t('settings.app.shareFailure') }),
+  );
+
+  return (
+    <SettingsGroup title={t('settings.app.title')}>
+      <LanguageRow />
+      <ActionRow icon="share" title={t('settings.app.share')} onPress={shareApp} />
+      <ActionRow
+        icon="info"
+        title={t('about.title')}
+        onPress={() => navigation.navigate('About')}
+      />
+    </SettingsGroup>
+  );
+}
