@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { KeyValueRow } from '@/components/ui/text/KeyValueRow';
+import { BARCODE_FORMAT_NAMES } from '@/constants/barcodeFormatNames';
+import { countContainers } from '@/domain/coupon/containerCount';
 import { isRedeemed } from '@/domain/coupon/couponLifecycle';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useAppSelector } from '@/hooks/use-store';
 import { selectSettings } from '@/store/selectors';
 import type { Coupon } from '@/types/coupon';
-
-const FORMAT_NAMES = { EAN13: 'EAN-13', EAN8: 'EAN-8', CODE128: 'Code 128', QR: 'QR' };
 
 interface CouponFieldListProps {
   coupon: Coupon;
@@ -18,9 +18,7 @@ export function CouponFieldList({ coupon }: CouponFieldListProps) {
   const { t } = useTranslation();
   const { formatCalendarDate, formatInstant, formatNumber } = useFormatters();
   const settings = useAppSelector(selectSettings);
-  const containerCount = formatNumber(
-    coupon.containerCount ?? Math.round(coupon.amountGrosze / settings.depositPerContainerGrosze),
-  );
+  const containerCount = formatNumber(countContainers(coupon, settings.depositPerContainerGrosze));
 
   return (
     <View style={styles.root}>
@@ -47,7 +45,10 @@ export function CouponFieldList({ coupon }: CouponFieldListProps) {
         }
       />
       {coupon.format !== 'NONE' && (
-        <KeyValueRow label={t('couponDetail.fields.format')} value={FORMAT_NAMES[coupon.format]} />
+        <KeyValueRow
+          label={t('couponDetail.fields.format')}
+          value={BARCODE_FORMAT_NAMES[coupon.format]}
+        />
       )}
       {coupon.notes !== '' && (
         <KeyValueRow label={t('couponDetail.fields.notes')} value={coupon.notes} />

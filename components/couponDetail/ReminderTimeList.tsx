@@ -7,7 +7,7 @@ import { AppText } from '@/components/ui/text/AppText';
 import { SectionTitle } from '@/components/ui/text/SectionTitle';
 import { SPACING } from '@/constants/layout';
 import { listReminderTimes } from '@/domain/reminders/reminderTimes';
-import { useCurrentTime } from '@/hooks/couponDetail/use-current-time';
+import { useCurrentMinute } from '@/hooks/map/use-current-minute';
 import { useFormatters } from '@/hooks/use-formatters';
 import { usePalette } from '@/hooks/use-palette';
 import { useAppSelector } from '@/hooks/use-store';
@@ -28,7 +28,7 @@ export function ReminderTimeList({ expiryDate }: ReminderTimeListProps) {
   const { t } = useTranslation();
   const palette = usePalette();
   const { formatInstant } = useFormatters();
-  const now = useCurrentTime();
+  const now = useCurrentMinute();
   const settings = useAppSelector(selectSettings);
   const hasPermission = useAppSelector((state) => state.reminders.permissionStatus === 'granted');
   const futureState = hasPermission ? 'scheduled' : 'blocked';

@@ -5,8 +5,7 @@ import { StoreTile } from '@/components/coupon/StoreTile';
 import { ShareCardCode } from '@/components/shareCard/ShareCardCode';
 import { CapMark } from '@/components/ui/graphics/CapMark';
 import { AppText } from '@/components/ui/text/AppText';
-import { PALETTES } from '@/constants/palettes';
-import { SHARE_CARD_CAP_COLOR } from '@/constants/shareCard';
+import { SHARE_CARD_COLORS } from '@/constants/shareCard';
 import { getCouponBarcode } from '@/domain/barcode/couponBarcode';
 import { getStoreName } from '@/domain/coupon/couponIdentity';
 import { useValidityText } from '@/hooks/couponDetail/use-validity-text';
@@ -15,7 +14,7 @@ import { ColorSchemeContext } from '@/hooks/use-palette';
 import type { Coupon } from '@/types/coupon';
 import { CURRENCY_SYMBOL } from '@/utils/formatters';
 
-const CARD_COLOR = PALETTES.dark.surfaceMuted;
+const MAX_ONE_LINE_NAME_LENGTH = 16;
 
 interface ShareCardContentProps {
   coupon: Coupon;
@@ -29,21 +28,20 @@ export function ShareCardContent({ coupon, pixelSize }: ShareCardContentProps) {
   const { formatGrosze } = useFormatters();
   const validityText = useValidityText(coupon);
   const styles = createCardStyles(pixelSize);
+  const storeName = getStoreName(coupon);
+  const isNameLong = storeName.length > MAX_ONE_LINE_NAME_LENGTH;
 
   return (
     <View style={styles.root}>
-      <View style={styles.backgroundCap}>
-        <CapMark size={660 * pixelSize} capColor={SHARE_CARD_CAP_COLOR} detailColor={CARD_COLOR} />
-      </View>
       <View style={styles.storeRow}>
         <StoreTile issuer={coupon} size={120 * pixelSize} />
         <AppText
           allowFontScaling={false}
           variant="rowAmount"
           numberOfLines={2}
-          style={styles.storeText}
+          style={[styles.storeText, isNameLong && styles.longStoreText]}
         >
-          {getStoreName(coupon)}
+          {storeName}
         </AppText>
       </View>
       <View>
@@ -64,7 +62,7 @@ export function ShareCardContent({ coupon, pixelSize }: ShareCardContentProps) {
         <ShareCardCode barcode={getCouponBarcode(coupon)} pixelSize={pixelSize} />
       </ColorSchemeContext>
       <View style={styles.appNameRow}>
-        <CapMark size={60 * pixelSize} detailColor={CARD_COLOR} />
+        <CapMark size={60 * pixelSize} detailColor={SHARE_CARD_COLORS.background} />
         <AppText allowFontScaling={false} variant="label" style={styles.labelText}>
           Kapsel
         </AppText>
@@ -78,14 +76,12 @@ function createCardStyles(pixelSize: number) {
     root: {
       flex: 1,
       justifyContent: 'space-between',
-      overflow: 'hidden',
       padding: 60 * pixelSize,
       paddingBottom: 42 * pixelSize,
-      backgroundColor: CARD_COLOR,
     },
-    backgroundCap: { position: 'absolute', top: -150 * pixelSize, right: -150 * pixelSize },
     storeRow: { flexDirection: 'row', alignItems: 'center', gap: 36 * pixelSize },
-    storeText: { flex: 1, fontSize: 60 * pixelSize, textTransform: 'uppercase' },
+    storeText: { flex: 1, fontSize: 66 * pixelSize, textTransform: 'uppercase' },
+    longStoreText: { fontSize: 48 * pixelSize },
     labelText: { fontSize: 36 * pixelSize, letterSpacing: 4 * pixelSize },
     amountText: { fontSize: 192 * pixelSize, letterSpacing: -6 * pixelSize },
     unitText: { fontSize: 66 * pixelSize, letterSpacing: 0 },

@@ -1,14 +1,16 @@
 import type { Ref } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { ShareCardBackdrop } from '@/components/shareCard/ShareCardBackdrop';
 import { ShareCardContent } from '@/components/shareCard/ShareCardContent';
 import { RADII, SPACING } from '@/constants/layout';
-import { SHARE_CARD_SIZE } from '@/constants/shareCard';
+import { SHARE_CARD_COLORS, SHARE_CARD_SIZE } from '@/constants/shareCard';
 import { ColorSchemeContext } from '@/hooks/use-palette';
+import { useScreenInsets } from '@/hooks/use-screen-insets';
 import type { Coupon } from '@/types/coupon';
 
-// A fraction of the window height that keeps the whole card above the footer on a small phone.
-const MAX_HEIGHT_RATIO = 0.53;
+// The toolbar, title, warning and footer, which stay in view around the card on a small phone.
+const SURROUNDING_HEIGHT = 268;
 
 interface ShareCardPreviewProps {
   coupon: Coupon;
@@ -21,17 +23,19 @@ interface ShareCardPreviewProps {
  */
 export function ShareCardPreview({ coupon, cardRef }: ShareCardPreviewProps) {
   const { width: windowWidth, height: windowHeight, scale: pixelRatio } = useWindowDimensions();
+  const insets = useScreenInsets();
   const width = SHARE_CARD_SIZE.width / pixelRatio;
   const height = SHARE_CARD_SIZE.height / pixelRatio;
   const scale = Math.min(
     (windowWidth - 2 * SPACING.lg) / width,
-    (windowHeight * MAX_HEIGHT_RATIO) / height,
+    (windowHeight - insets.top - insets.bottom - SURROUNDING_HEIGHT) / height,
   );
 
   return (
     <View style={[styles.frame, { width: width * scale, height: height * scale }]}>
       <View style={{ transform: [{ scale }] }}>
-        <View ref={cardRef} collapsable={false} style={{ width, height }}>
+        <View ref={cardRef} collapsable={false} style={[styles.capturedView, { width, height }]}>
+          <ShareCardBackdrop />
           <ColorSchemeContext value="dark">
             <ShareCardContent coupon={coupon} pixelSize={1 / pixelRatio} />
           </ColorSchemeContext>
@@ -49,4 +53,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     borderRadius: RADII.sheet,
   },
+  capturedView: { backgroundColor: SHARE_CARD_COLORS.background },
 });

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { CouponStatusPill } from '@/components/coupon/CouponStatusPill';
+import { StatusPill } from '@/components/ui/feedback/StatusPill';
 import { AppText } from '@/components/ui/text/AppText';
 import { DisplayAmount } from '@/components/ui/text/DisplayAmount';
 import { SPACING } from '@/constants/layout';
@@ -15,6 +15,8 @@ const STORE_NAME_SIZE_RATIO = 0.055;
 
 const MAX_SHORT_NAME_LENGTH = 14;
 const COMPACT_NAME_FONT_SIZE = 18;
+
+const STATUS_TONES = { expired: 'danger', redeemed: 'success' } as const;
 
 interface TillCouponSummaryProps {
   coupon: Coupon;
@@ -45,10 +47,13 @@ export function TillCouponSummary({ coupon, areaHeight, isBesideCode }: TillCoup
         maxFontSize={areaHeight * AMOUNT_SIZE_RATIO}
       />
       <View style={styles.validityRow}>
-        {coupon.status === 'expired' && <CouponStatusPill coupon={coupon} />}
-        <AppText isCentered color="textSecondary">
-          {validityText}
-        </AppText>
+        {coupon.status === 'active' ? (
+          <AppText isCentered color="textSecondary">
+            {validityText}
+          </AppText>
+        ) : (
+          <StatusPill tone={STATUS_TONES[coupon.status]} label={validityText} />
+        )}
       </View>
     </View>
   );
@@ -57,11 +62,5 @@ export function TillCouponSummary({ coupon, areaHeight, isBesideCode }: TillCoup
 const styles = StyleSheet.create({
   root: { paddingHorizontal: SPACING.lg },
   storeText: { textTransform: 'uppercase' },
-  validityRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACING.sm,
-  },
+  validityRow: { minHeight: SPACING.xl, alignItems: 'center', marginTop: SPACING.xs },
 });

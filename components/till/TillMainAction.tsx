@@ -6,6 +6,7 @@ import { AppIcon } from '@/components/ui/graphics/AppIcon';
 import { AppText } from '@/components/ui/text/AppText';
 import { CONTROL_HEIGHT, RADII, SPACING } from '@/constants/layout';
 import { MAX_COMPACT_FONT_SCALE } from '@/constants/typography';
+import { useOpeningGuard } from '@/hooks/till/use-opening-guard';
 import type { TillPages } from '@/hooks/till/use-till-pages';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { createStylesHook, usePalette } from '@/hooks/use-palette';
@@ -20,33 +21,24 @@ export function TillMainAction({ pages, onClose }: TillMainActionProps) {
   const styles = useStyles();
   const palette = usePalette();
   const { currentCoupon, nextActiveCouponId, isConfirming } = pages;
+  const redeemCurrentCoupon = useOpeningGuard(pages.redeemCurrentCoupon);
   useAnnouncement(isConfirming ? t('common.status.redeemed') : undefined);
 
-  // The confirmation is not a control, so the second tap of a double tap does nothing.
-  if (isConfirming) {
-    return (
-      <View style={styles.confirmation}>
-        <AppIcon name="check-circle" size={20} color={palette.onPrimary} />
-        <AppText variant="button" color="onPrimary" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
-          {t('common.status.redeemed')}
-        </AppText>
-      </View>
-    );
-  }
   if (currentCoupon.status !== 'redeemed') {
-    return (
-      <ActionButton icon="check" label={t('till.redeem')} onPress={pages.redeemCurrentCoupon} />
-    );
+    return <ActionButton icon="check" label={t('till.redeem')} onPress={redeemCurrentCoupon} />;
   }
-  if (nextActiveCouponId !== undefined) {
-    return (
-      <ActionButton
-        label={t('till.showNext')}
-        onPress={() => pages.showCoupon(nextActiveCouponId)}
-      />
-    );
+  if (!isConfirming && nextActiveCouponId === undefined) {
+    return <ActionButton label={t('common.done')} onPress={onClose} />;
   }
-  return <ActionButton label={t('common.done')} onPress={onClose} />;
+  // The confirmation is not a control, so the second tap of a double tap does nothing.
+  return (
+    <View style={styles.confirmation}>
+      <AppIcon name="check-circle" size={20} color={palette.onPrimary} />
+      <AppText variant="button" color="onPrimary" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+        {t('common.status.redeemed')}
+      </AppText>
+    </View>
+  );
 }
 
 const useStyles = createStylesHook((palette) => ({

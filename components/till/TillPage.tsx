@@ -6,6 +6,7 @@ import { TillCodeText } from '@/components/till/TillCodeText';
 import { TillCouponSummary } from '@/components/till/TillCouponSummary';
 import { TillPager } from '@/components/till/TillPager';
 import { TillSymbol } from '@/components/till/TillSymbol';
+import { ToastStack } from '@/components/ui/feedback/ToastStack';
 import { SPACING } from '@/constants/layout';
 import type { TillCode } from '@/hooks/till/use-till-code';
 import { useTillDisplay } from '@/hooks/till/use-till-display';
@@ -30,7 +31,9 @@ export function TillPage({ pages, code }: TillPageProps) {
     .runOnJS(true)
     .activeOffsetX([-MIN_SWIPE_DISTANCE, MIN_SWIPE_DISTANCE])
     .failOffsetY([-MIN_SWIPE_DISTANCE, MIN_SWIPE_DISTANCE])
-    .onEnd(({ translationX }) => turnPage(translationX < 0 ? 1 : -1));
+    .onEnd(({ translationX }, isCompleted) => {
+      if (isCompleted) turnPage(translationX < 0 ? 1 : -1);
+    });
 
   const symbol = (
     <TillSymbol code={code} isMarkedRedeemed={redeemedIds.includes(currentCoupon.id)} />
@@ -38,40 +41,43 @@ export function TillPage({ pages, code }: TillPageProps) {
 
   return (
     <GestureDetector gesture={swipeGesture} touchAction="pan-y">
-      <View style={styles.root}>
+      <View style={styles.root} onLayout={code.measureArea}>
         {isRotated && (
           <Pressable accessible={false} onPress={toggleBrightness} style={styles.sideColumn}>
             {symbol}
           </Pressable>
         )}
-        {/* The key resets the scroll offset, so that each page starts with its code in view. */}
-        <ScrollView
-          key={currentCoupon.id}
-          alwaysBounceVertical={false}
-          contentContainerStyle={styles.scrollBody}
-        >
-          <Pressable accessible={false} onPress={toggleBrightness} style={styles.mainColumn}>
-            <View style={styles.codeGroup}>
-              {!isRotated && symbol}
-              {code.barcode && (
-                <TillCodeText
-                  barcode={code.barcode}
-                  columnWidth={windowWidth - sideColumnWidth}
-                  hasLargeDigits={code.options.hasLargeDigits}
-                />
-              )}
-            </View>
-            <TillCouponSummary
-              coupon={currentCoupon}
-              areaHeight={code.areaHeight}
-              isBesideCode={isRotated}
-            />
-            <View>
-              {pageCoupons.length > 1 && <TillPager pages={pages} />}
-              <BrightnessHint isMaximized={isBrightnessMaximized} onPress={toggleBrightness} />
-            </View>
-          </Pressable>
-        </ScrollView>
+        <View style={styles.scrollRegion}>
+          {/* The key resets the scroll offset, so that each page starts with its code in view. */}
+          <ScrollView
+            key={currentCoupon.id}
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.scrollBody}
+          >
+            <Pressable accessible={false} onPress={toggleBrightness} style={styles.mainColumn}>
+              <View style={styles.codeGroup}>
+                {!isRotated && symbol}
+                {code.barcode && (
+                  <TillCodeText
+                    barcode={code.barcode}
+                    columnWidth={windowWidth - sideColumnWidth}
+                    hasLargeDigits={code.options.hasLargeDigits}
+                  />
+                )}
+              </View>
+              <TillCouponSummary
+                coupon={currentCoupon}
+                areaHeight={code.areaHeight}
+                isBesideCode={isRotated}
+              />
+              <View>
+                {pageCoupons.length > 1 && <TillPager pages={pages} />}
+                <BrightnessHint isMaximized={isBrightnessMaximized} onPress={toggleBrightness} />
+              </View>
+            </Pressable>
+          </ScrollView>
+          <ToastStack bottomOffset={0} />
+        </View>
       </View>
     </GestureDetector>
   );
@@ -80,12 +86,13 @@ export function TillPage({ pages, code }: TillPageProps) {
 const styles = StyleSheet.create({
   root: { flex: 1, flexDirection: 'row' },
   sideColumn: { justifyContent: 'center', paddingLeft: SPACING.lg },
+  scrollRegion: { flex: 1 },
   scrollBody: { flexGrow: 1 },
   mainColumn: {
     flexGrow: 1,
     justifyContent: 'space-evenly',
     gap: SPACING.xs,
-    paddingVertical: SPACING.sm,
+    paddingTop: SPACING.sm,
   },
   codeGroup: { gap: SPACING.sm },
 });

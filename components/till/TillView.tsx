@@ -5,7 +5,6 @@ import { ScannerHelpSheet } from '@/components/till/ScannerHelpSheet';
 import { TillFooter } from '@/components/till/TillFooter';
 import { TillHeader } from '@/components/till/TillHeader';
 import { TillPage } from '@/components/till/TillPage';
-import { ToastStack } from '@/components/ui/feedback/ToastStack';
 import { SPACING } from '@/constants/layout';
 import { useTillCode } from '@/hooks/till/use-till-code';
 import { useTillPages } from '@/hooks/till/use-till-pages';
@@ -35,10 +34,7 @@ export function TillView({ openedCoupon, onClose }: TillViewProps) {
         onClose={onClose}
         onRotate={code.layout.canRotate ? () => code.toggleOption('isRotated') : undefined}
       />
-      <View style={styles.codeArea} onLayout={code.measureArea}>
-        <TillPage pages={pages} code={code} />
-        <ToastStack bottomOffset={0} />
-      </View>
+      <TillPage pages={pages} code={code} />
       <TillFooter
         pages={pages}
         onClose={onClose}
@@ -51,5 +47,4 @@ export function TillView({ openedCoupon, onClose }: TillViewProps) {
 
 const useStyles = createStylesHook((palette) => ({
   root: { flex: 1, backgroundColor: palette.background },
-  codeArea: { flex: 1 },
 }));

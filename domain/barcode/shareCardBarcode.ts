@@ -2,13 +2,13 @@ import { drawBarcode, type BarcodeDrawing } from '@/domain/barcode/barcodeDrawin
 import type { Barcode } from '@/types/barcode';
 
 // Sets the smallest module to 3 pixels, which stays above 2 when a messenger scales the card to
-// a width of 800.
+// a width of 800. A voucher of up to 28 digits gets 4 pixels or more.
 const PIXEL_RATIO = 3;
 
 // In pixels of the PNG.
 const MAX_WIDTH = 960;
 const BAR_HEIGHT = 270;
-const QR_SIZE = 480;
+const QR_SIZE = 510;
 
 export function drawShareCardBarcode(barcode: Barcode): BarcodeDrawing | null {
   return drawBarcode(barcode, {

@@ -1,7 +1,7 @@
 import { drawBarcode, type BarcodeDrawing } from '@/domain/barcode/barcodeDrawing';
 import type { Barcode } from '@/types/barcode';
 
-// In dp. A longer symbol exceeds the field of view of a hand scanner held close to the screen.
+// In dp. The limits keep a code within a hand scanner's field of view on a large screen.
 const MAX_SYMBOL_LENGTH = 600;
 const MAX_BAR_LENGTH = 190;
 const MAX_QR_SIZE = 300;

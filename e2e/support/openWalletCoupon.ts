@@ -1,7 +1,7 @@
-/** Opens Coupon detail from the Wallet card at `cardIndex` among those of `storeName`. */
-export function openWalletCoupon(page, storeName, cardIndex = 0) {
+/** Opens Coupon detail from the first Wallet card whose label starts with `labelPattern`, a regex source. */
+export function openWalletCoupon(page, labelPattern) {
   return page
-    .getByRole('button', { name: new RegExp(`^${storeName}`) })
-    .nth(cardIndex)
+    .getByRole('button', { name: new RegExp(`^${labelPattern}`) })
+    .first()
     .click();
 }

@@ -16,7 +16,7 @@ export function useCardSharing() {
   const [isSharing, setIsSharing] = useState(false);
 
   async function shareCard({ expiryDate }: Coupon) {
-    if (!cardRef.current) return;
+    if (isSharing || !cardRef.current) return;
     setIsSharing(true);
     try {
       const pngUri = await viewCapturer.capturePng(cardRef.current, SHARE_CARD_SIZE);

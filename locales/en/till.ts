@@ -7,7 +7,6 @@ export const till = {
   dim: 'Tap to dim the screen',
   brighten: 'Tap for full brightness',
   redeem: 'Redeemed?',
-  showNext: 'Show next',
   undoPrevious: 'Undo previous',
   codeTooLong:
     'This code is too long for the screen. Show the paper coupon or have the code typed in.',

@@ -7,7 +7,6 @@ export const till = {
   dim: 'Dotknij, aby przyciemnić',
   brighten: 'Dotknij, aby rozjaśnić',
   redeem: 'Wykorzystany?',
-  showNext: 'Pokaż następny',
   undoPrevious: 'Cofnij poprzedni',
   codeTooLong: 'Ten kod nie mieści się na ekranie. Pokaż papierowy bon lub poproś o wpisanie kodu.',
   help: {

@@ -1,0 +1,14 @@
+import { renderCouponDetail } from '@/test/support/couponScreens';
+import { createCoupon } from '@/test/support/createCoupon';
+import { pressButton } from '@/test/support/userActions';
+
+test('check 6: brightness is at maximum in Till view and at the previous level after closing', async () => {
+  const { display } = await renderCouponDetail([createCoupon()]);
+  expect(display.brightness).toBe(0.4);
+
+  await pressButton('Show at till');
+  expect(display.brightness).toBe(1);
+
+  await pressButton('Close');
+  expect(display.brightness).toBe(0.4);
+});
