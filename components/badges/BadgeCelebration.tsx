@@ -46,6 +46,7 @@ function CelebrationCard({ badgeId }: CelebrationCardProps) {
     <Animated.View
       entering={FadeInUp}
       exiting={FadeOutUp}
+      testID="badge-celebration"
       style={[styles.root, { top: insets.top + SPACING.xs }]}
     >
       <CardFrame variant="outlined" style={styles.frame}>

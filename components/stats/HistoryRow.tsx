@@ -59,6 +59,6 @@ const useStyles = createStylesHook((palette) => ({
     alignItems: 'center',
     columnGap: SPACING.sm,
   },
-  textColumn: { flexGrow: 1, flexShrink: 1 },
+  textColumn: { flexGrow: 1, flexShrink: 1, flexBasis: '56%' },
   amountText: { fontSize: 16, color: palette.status.success.text },
 }));

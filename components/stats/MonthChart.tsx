@@ -12,23 +12,16 @@ import { CHART_MONTH_COUNT, type MonthlySavings } from '@/domain/stats/periodSum
 import { useFormatters } from '@/hooks/use-formatters';
 import { useServices } from '@/hooks/use-services';
 
-// The value extends over this many columns on each side of its bar.
-const VALUE_SIDE_COLUMN_COUNT = 2;
-
 interface MonthChartProps {
   monthlySavings: readonly MonthlySavings[];
 }
 
-/** Centres the value over its bar, or aligns it to the edge that it would cross. */
-function getValueAlignment(barIndex: number): TextStyle {
-  const startIndex = barIndex - VALUE_SIDE_COLUMN_COUNT;
-  const endIndex = barIndex + VALUE_SIDE_COLUMN_COUNT + 1;
-  if (startIndex < 0) return { textAlign: 'left' };
-  if (endIndex > CHART_MONTH_COUNT) return { textAlign: 'right' };
+/** A box that is centred on the bar and reaches the nearer edge. A wider value grows inward. */
+function getValueBoxStyle(barIndex: number): TextStyle {
+  const sideColumnCount = Math.min(barIndex, CHART_MONTH_COUNT - 1 - barIndex);
   return {
-    textAlign: 'center',
-    left: `${startIndex * COLUMN_PERCENTAGE}%`,
-    width: `${(endIndex - startIndex) * COLUMN_PERCENTAGE}%`,
+    alignSelf: sideColumnCount === barIndex ? 'flex-start' : 'flex-end',
+    minWidth: `${(2 * sideColumnCount + 1) * COLUMN_PERCENTAGE}%`,
   };
 }
 
@@ -49,10 +42,11 @@ export function MonthChart({ monthlySavings }: MonthChartProps) {
   return (
     <View style={styles.root}>
       <AppText
+        isCentered
         variant="bodyStrong"
         color="primary"
         maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-        style={[styles.valueText, getValueAlignment(selectedIndex)]}
+        style={[styles.valueText, getValueBoxStyle(selectedIndex)]}
         testID="chart-value"
       >
         {formatGroszeWithUnit(bars[selectedIndex]?.recoveredGrosze ?? 0)}

@@ -10,7 +10,7 @@ import { getCalendarDate } from '@/utils/calendarDate';
 import { FORMATTERS } from '@/utils/formatters';
 import { compareStrings } from '@/utils/text';
 
-const ROWS_PER_PAGE = 30;
+const ROWS_PER_PAGE = 26;
 
 /** Equals the `numeric` date style, which parses a date-fns pattern and is too slow for each row. */
 function formatRowDate(date: CalendarDate): string {
@@ -47,9 +47,9 @@ export function renderCouponPages(coupons: readonly Coupon[], language: Language
   const tableHead = html`
     <thead>
       <tr>
-        <th style="width: 48%">${t('report.columns.store')}</th>
-        <th style="width: 14%">${t('report.columns.issueDate')}</th>
-        <th style="width: 26%" colspan="2">${t('report.columns.status')}</th>
+        <th style="width: 47%">${t('report.columns.store')}</th>
+        <th style="width: 13%">${t('report.columns.issueDate')}</th>
+        <th style="width: 28%" colspan="2">${t('report.columns.status')}</th>
         <th>${t('report.columns.amount')}</th>
       </tr>
     </thead>

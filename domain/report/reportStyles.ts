@@ -11,8 +11,8 @@ export const REPORT_STYLES = html`<style>
 html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none; }
 body { color: ${text}; font: 500 11px/14px -apple-system, Roboto, sans-serif; }
 h1, h2, th, .brand, .label { color: ${primary}; font-weight: 900; letter-spacing: 1px; text-transform: uppercase; }
-h1 { font-size: 32px; line-height: 38px; letter-spacing: -1px; }
-h1::after { content: ''; display: block; width: 40px; margin: 4px 0 18px; border-top: 6px solid; }
+h1 { margin-bottom: 18px; font-size: 32px; line-height: 38px; letter-spacing: -1px; }
+h1::after { content: ''; display: block; width: 40px; margin-top: 4px; border-top: 6px solid; }
 h2 { margin: 20px 0 8px; font-size: 14px; line-height: 18px; }
 small { display: block; color: ${textSecondary}; font-size: 9px; line-height: 11px; }
 
@@ -34,13 +34,14 @@ header { display: flex; align-items: center; gap: 8px; margin-bottom: 20px; colo
 
 table { width: 100%; border-spacing: 0; table-layout: fixed; text-align: left; font-variant-numeric: tabular-nums; }
 th { height: 24px; border-bottom: 2px solid; font-size: 9px; }
-td { height: 22px; border-bottom: 1px solid ${border}; }
+td { height: 26px; border-bottom: 1px solid ${border}; }
 td, td small { overflow: hidden; white-space: nowrap; text-overflow: ellipsis; }
 tfoot td { border-bottom: 0; font-weight: 900; }
 .months, .coupons tr > :last-child { text-align: right; }
 .months tr > :first-child { text-align: left; }
 .months td:first-child { text-transform: capitalize; }
-.coupons td { height: 28px; }
+.coupons td { height: 32px; }
+.coupons td:first-child { padding-right: 16px; }
 
 .muted { color: ${textSecondary}; }
 .redeemed { color: ${status.success.text}; }

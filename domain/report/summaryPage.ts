@@ -8,7 +8,7 @@ import { getTranslator } from '@/locales/i18n';
 import type { Language } from '@/types/settings';
 import { FORMATTERS } from '@/utils/formatters';
 
-const MAX_BAR_HEIGHT = 100;
+const MAX_BAR_HEIGHT = 130;
 
 function renderTotals(savings: Savings, language: Language): HtmlFragment {
   const t = getTranslator(language);

@@ -41,3 +41,27 @@ test('captures the empty stats', async ({ page, t, launchScenario, openTab, save
   await scrollToHeading(page, t('badges.title'));
   await saveScreenshot('stats-empty-badges');
 });
+
+test('captures the first redemption', async ({
+  page,
+  t,
+  launchScenario,
+  openTab,
+  pressButton,
+  saveScreenshot,
+}) => {
+  await launchScenario('empty');
+  await pressButton(t('common.addMenu.title'));
+  await pressButton(t('common.addMenu.manual'));
+  await page.getByRole('radio', { name: 'Lidl' }).click();
+  await page.getByLabel(t('couponForm.amount')).fill('5');
+  await pressButton(t('common.save'));
+  await pressButton(/^Lidl/);
+  await pressButton(t('couponDetail.markRedeemed'));
+  await pressButton(t('common.back'));
+  await saveScreenshot('stats-first-celebration');
+
+  await page.getByText(t('badges.celebration')).waitFor({ state: 'detached' });
+  await openTab('Stats');
+  await saveScreenshot('stats-first-totals');
+});

@@ -10,6 +10,6 @@ export const stats = {
   empty: {
     title: 'Redeem a coupon to see your savings.',
     description: 'We’ll add up your złoty, bottles and CO₂.',
-    openWallet: 'Open wallet',
+    openWallet: 'Go to Wallet',
   },
 };

@@ -6,7 +6,7 @@ export const badges = {
     fiftyCoupons: { title: '50 bonów', rule: 'Wykorzystaj 50 bonów.' },
     hundredZloty: { title: '100 zł', rule: 'Odzyskaj łącznie 100 zł.' },
     threeMonthStreak: {
-      title: '3 miesiące z rzędu',
+      title: '3 miesiące z\u00A0rzędu',
       rule: 'Wykorzystaj bon w każdym z trzech kolejnych miesięcy.',
     },
     noLossMonth: {

@@ -1,6 +1,7 @@
 export const report = {
   title: 'Raport PDF',
-  description: 'Sumy miesięczne, bilans ekologiczny i lista bonów z jednego roku, bez ich kodów.',
+  description:
+    'Sumy miesięczne, bilans ekologiczny i\u00A0lista bonów z\u00A0wybranego roku. Raport nie zawiera kodów.',
   redeemed: 'Wykorzystane',
   create: 'Utwórz PDF',
   creating: 'Tworzenie PDF…',

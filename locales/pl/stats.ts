@@ -11,7 +11,7 @@ export const stats = {
   history: { title: 'Historia', emptyYear: 'Brak bonów wykorzystanych w {{year}} roku.' },
   empty: {
     title: 'Wykorzystaj bon, aby zobaczyć oszczędności.',
-    description: 'Policzymy odzyskane złotówki, opakowania i CO₂.',
-    openWallet: 'Otwórz portfel',
+    description: 'Policzymy złotówki, opakowania i\u00A0CO₂.',
+    openWallet: 'Do portfela',
   },
 };
