@@ -1,6 +1,6 @@
 import { isValidAmount } from '@/domain/coupon/couponValidation';
 import { CHAINS } from '@/domain/voucher/chains';
-import type { BarcodeLayout, Chain, DigitRange } from '@/domain/voucher/chains';
+import type { AmountField, BarcodeLayout, Chain } from '@/domain/voucher/chains';
 import { EARLIEST_ISSUE_DATE } from '@/domain/voucher/depositSystem';
 import type { CalendarDate } from '@/types/calendar';
 import { addCalendarDays } from '@/utils/calendarDate';
@@ -28,15 +28,13 @@ function matchesMask(digits: string, { mask }: BarcodeLayout): boolean {
   );
 }
 
-/** Returns NaN when the range holds `UNKNOWN_DIGIT`. */
-function readNumber(digits: string, range: DigitRange): number {
-  return Number(digits.slice(...range));
+/** Returns NaN when the field holds `UNKNOWN_DIGIT`. */
+export function readFieldGrosze(digits: string, { range, unitGrosze }: AmountField): number {
+  return Number(digits.slice(...range)) * unitGrosze;
 }
 
-function readAmount(digits: string, { amount }: BarcodeLayout): number | null {
-  if (!amount) return null;
-  const unitCount = amount.ranges.reduce((sum, range) => sum + readNumber(digits, range), 0);
-  const amountGrosze = unitCount * amount.unitGrosze;
+function readAmount(digits: string, { amountFields = [] }: BarcodeLayout): number | null {
+  const amountGrosze = amountFields.reduce((sum, field) => sum + readFieldGrosze(digits, field), 0);
   return isValidAmount(amountGrosze) ? amountGrosze : null;
 }
 
@@ -57,7 +55,7 @@ export function readPayloadFields(
   if (!matchesMask(digits, layout)) return null;
   const amountGrosze = readAmount(digits, layout);
   if (!layout.timestampRange) return { amountGrosze, issueDate: null };
-  const issueDate = readIssueDate(readNumber(digits, layout.timestampRange), today);
+  const issueDate = readIssueDate(Number(digits.slice(...layout.timestampRange)), today);
   return issueDate ? { amountGrosze, issueDate } : null;
 }
 

@@ -1,4 +1,4 @@
-import { containsPhrase } from '@/domain/voucher/text/fuzzyMatch';
+import { createPhraseMatcher } from '@/domain/voucher/text/fuzzyMatch';
 import { foldLine } from '@/domain/voucher/text/textLines';
 
 // The notes quote the voucher, so they are Polish in every app language.
@@ -17,6 +17,10 @@ const HEAD_OFFICE_PHRASES = [
   '62-080 tarnowo',
 ];
 
+const hasBranchWord = createPhraseMatcher(['sklepie']);
+const hasRestrictionPhrase = createPhraseMatcher(['wylacznie w sklepie', 'tylko w sklepie']);
+const hasIssuingBranchPhrase = createPhraseMatcher(['w ktorym zostal wydany']);
+
 function findAddress(printedLines: readonly string[]): string {
   const lines = printedLines.filter(
     (line) => !HEAD_OFFICE_PHRASES.some((phrase) => foldLine(line).includes(phrase)),
@@ -33,16 +37,13 @@ function findAddress(printedLines: readonly string[]): string {
 
 /** The phrase can start on `previousLine`. The plural "w sklepach" is no restriction. */
 function endsRestrictionPhrase(line: string, previousLine = ''): boolean {
-  return (
-    containsPhrase(line, ['sklepie']) &&
-    containsPhrase(previousLine + line, ['wylacznie w sklepie', 'tylko w sklepie'])
-  );
+  return hasBranchWord(line) && hasRestrictionPhrase(previousLine + line);
 }
 
 /** Returns a note when the voucher is valid in one branch only. `printedLines` are not folded. */
 export function findBranchRestriction(printedLines: readonly string[]): string | null {
   const lines = printedLines.map(foldLine);
-  if (containsPhrase(lines.join(' '), ['w ktorym zostal wydany'])) return ISSUING_BRANCH_NOTE;
+  if (hasIssuingBranchPhrase(lines.join(' '))) return ISSUING_BRANCH_NOTE;
 
   const phraseIndex = lines.findIndex((line, index) =>
     endsRestrictionPhrase(line, lines[index - 1]),

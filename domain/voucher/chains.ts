@@ -3,7 +3,14 @@ import type { CalendarDate } from '@/types/calendar';
 import type { NetworkId } from '@/types/network';
 
 /** Zero-based and end-exclusive. */
-export type DigitRange = readonly [start: number, end: number];
+type DigitRange = readonly [start: number, end: number];
+
+export interface AmountField {
+  range: DigitRange;
+  unitGrosze: number;
+  /** The field pays for containers that carry no deposit. */
+  isNonDeposit?: boolean;
+}
 
 export interface BarcodeLayout {
   /** One character per digit: a fixed digit, or `.` for any digit. */
@@ -15,8 +22,8 @@ export interface BarcodeLayout {
   hasLeadingFnc1?: boolean;
   /** The issue time in Unix seconds. */
   timestampRange?: DigitRange;
-  /** The amount is the sum of `ranges`, multiplied by `unitGrosze`. */
-  amount?: { ranges: readonly DigitRange[]; unitGrosze: number };
+  /** The amount is the sum of these fields. */
+  amountFields?: readonly AmountField[];
 }
 
 export interface Chain {
@@ -47,13 +54,13 @@ export const CHAINS: readonly Chain[] = [
       identifiesChain: true,
       hasCheckDigit: true,
       timestampRange: [13, 23],
-      amount: { ranges: [[23, 27]], unitGrosze: 10 },
+      amountFields: [{ range: [23, 27], unitGrosze: 10 }],
     },
   },
   {
     networkId: 'lidl',
     name: NETWORK_NAMES.lidl,
-    markers: ['Lidla', 'Lidlu', 'Poznańska 48, Jankowice', 'Jankowice, 62-080'],
+    markers: ['Lidlu', 'Poznańska 48, Jankowice', '48, Jankowice', 'Jankowice, 62-080'],
     taxId: '7811897358',
     validityPeriods: [{ days: 30 }],
     barcodeLayout: {
@@ -61,13 +68,10 @@ export const CHAINS: readonly Chain[] = [
       identifiesChain: true,
       hasCheckDigit: false,
       hasLeadingFnc1: true,
-      amount: {
-        ranges: [
-          [3, 8],
-          [9, 14],
-        ],
-        unitGrosze: 1,
-      },
+      amountFields: [
+        { range: [3, 8], unitGrosze: 1, isNonDeposit: true },
+        { range: [9, 14], unitGrosze: 1 },
+      ],
     },
   },
   {
@@ -106,13 +110,14 @@ export const CHAINS: readonly Chain[] = [
       identifiesChain: false,
       hasCheckDigit: true,
       timestampRange: [8, 18],
-      amount: { ranges: [[18, 23]], unitGrosze: 1 },
+      amountFields: [{ range: [18, 23], unitGrosze: 1 }],
     },
   },
   {
     networkId: 'other',
     name: 'Stokrotka',
     taxId: '7121008323',
+    homonymPattern: /\bul\W+stokrot/,
     barcodeLayout: {
       mask: '98..........................',
       identifiesChain: false,

@@ -1,19 +1,30 @@
-import { decodePayloads, readPayloadFields, UNKNOWN_DIGIT } from '@/domain/voucher/barcodeLayouts';
+import {
+  decodePayloads,
+  readFieldGrosze,
+  readPayloadFields,
+  UNKNOWN_DIGIT,
+} from '@/domain/voucher/barcodeLayouts';
 import type { Payload } from '@/domain/voucher/barcodeLayouts';
 import { CHAINS } from '@/domain/voucher/chains';
 import type { BarcodeLayout } from '@/domain/voucher/chains';
-import { isSumOfUnitPrices } from '@/domain/voucher/depositSystem';
+import { UNIT_PRICES_GROSZE } from '@/domain/voucher/depositSystem';
 import { countDigits, repairDigits } from '@/domain/voucher/text/digits';
+import type { CalendarDate } from '@/types/calendar';
 
 // Longer than an EAN-13, and enough for the amount fields of the Lidl layout.
 const MIN_RUN_LENGTH = 14;
 const MAX_RUN_LENGTH = 32;
+const MIN_LEGIBLE_DIGIT_COUNT = 11;
+const MAX_LINE_COUNT = 4;
 const MAX_GROUP_COUNT = 28;
 const MAX_LENGTH_ERROR = 2;
+// Each resembles several digits, and two wrong guesses can satisfy a check digit.
+const AMBIGUOUS_DIGIT_PATTERN = /[be]/g;
+// Such an amount is more often a leading zero that was misread as 6, 8 or 9.
+const MIN_SUSPECT_GROSZE = 6000;
 
 /** Returns every concatenation of adjacent digit groups, because edge groups can be noise. */
 function listDigitRuns(line: string): string[] {
-  if (countDigits(line) < MIN_RUN_LENGTH) return [];
   const sequences = repairDigits(line).match(/\d[\d ()]+/g) ?? [];
   return sequences.flatMap((sequence) => {
     const groups = sequence.match(/\d+/g)?.slice(0, MAX_GROUP_COUNT) ?? [];
@@ -36,16 +47,27 @@ function listAlignments(run: string, { mask, timestampRange }: BarcodeLayout): s
   ];
 }
 
+/** True when each amount field pays for a whole number of containers. */
+function hasPlausibleAmount(digits: string, { amountFields = [] }: BarcodeLayout): boolean {
+  const { nonDeposit, plasticOrCan } = UNIT_PRICES_GROSZE;
+  return amountFields.every((field) => {
+    const grosze = readFieldGrosze(digits, field);
+    return (
+      grosze < MIN_SUSPECT_GROSZE && grosze % (field.isNonDeposit ? nonDeposit : plasticOrCan) === 0
+    );
+  });
+}
+
 function readUnverifiedPayloads(run: string, today: CalendarDate): Payload[] {
   return CHAINS.flatMap((chain) => {
     const layout = chain.barcodeLayout;
     if (!layout) return [];
     return listAlignments(run, layout).flatMap((digits) => {
-      const { amountGrosze: grosze, issueDate = null } =
-        readPayloadFields(digits, layout, today) ?? {};
-      const amountGrosze = grosze && isSumOfUnitPrices(grosze) ? grosze : null;
-      return amountGrosze || issueDate
-        ? [{ chain, amountGrosze, issueDate, verifiedCode: null }]
+      const fields = readPayloadFields(digits, layout, today);
+      if (!fields) return [];
+      const amountGrosze = hasPlausibleAmount(digits, layout) ? fields.amountGrosze : null;
+      return amountGrosze || fields.issueDate
+        ? [{ ...fields, amountGrosze, chain, verifiedCode: null }]
         : [];
     });
   });
@@ -53,10 +75,15 @@ function readUnverifiedPayloads(run: string, today: CalendarDate): Payload[] {
 
 /** Interprets the digits under the bars. Payloads that a check digit verifies come first. */
 export function readPrintedPayloads(lines: readonly string[], today: CalendarDate): Payload[] {
-  const runs = [...new Set(lines.flatMap(listDigitRuns))].sort(
+  const digitLines = lines
+    .filter((line) => countDigits(line) >= MIN_LEGIBLE_DIGIT_COUNT)
+    .sort((left, right) => countDigits(right) - countDigits(left))
+    .slice(0, MAX_LINE_COUNT);
+  const runs = [...new Set(digitLines.flatMap(listDigitRuns))].sort(
     (left, right) => right.length - left.length,
   );
-  const verifiedPayloads = runs
+  const verifiedPayloads = digitLines
+    .flatMap((line) => listDigitRuns(line.replace(AMBIGUOUS_DIGIT_PATTERN, UNKNOWN_DIGIT)))
     .flatMap((run) => decodePayloads(run, today))
     .filter(({ chain }) => chain.barcodeLayout?.hasCheckDigit);
   return [...verifiedPayloads, ...runs.flatMap((run) => readUnverifiedPayloads(run, today))];

@@ -1,11 +1,14 @@
 import { resolveAmount } from '@/domain/voucher/amount/resolveAmount';
-import { decodePayloads, isLeadingFnc1Expected } from '@/domain/voucher/barcodeLayouts';
-import type { Payload } from '@/domain/voucher/barcodeLayouts';
+import { decodePayloads } from '@/domain/voucher/barcodeLayouts';
 import { findBranchRestriction } from '@/domain/voucher/branchRestriction';
 import { resolveDates } from '@/domain/voucher/dates/resolveDates';
 import { identifyChain } from '@/domain/voucher/identifyChain';
 import { readPrintedPayloads } from '@/domain/voucher/printedDigits';
-import { selectBarcode } from '@/domain/voucher/selectBarcode';
+import {
+  findFallbackBarcode,
+  findPrintedBarcode,
+  findVoucherBarcode,
+} from '@/domain/voucher/selectBarcode';
 import { cleanTextLines, foldLine } from '@/domain/voucher/text/textLines';
 import type { Barcode } from '@/types/barcode';
 import type { CalendarDate } from '@/types/calendar';
@@ -17,17 +20,6 @@ interface VoucherReading {
   today: CalendarDate;
 }
 
-/** A check digit misses one in ten multiple errors, so the code's amount must hold too. */
-function findPrintedBarcode(
-  payload: Payload | undefined,
-  amountGrosze: number | null,
-): Barcode | undefined {
-  const code = payload?.verifiedCode;
-  if (!code || (payload.chain.barcodeLayout?.amount && payload.amountGrosze !== amountGrosze))
-    return undefined;
-  return { code, format: 'CODE128', hasLeadingFnc1: isLeadingFnc1Expected(code) };
-}
-
 /** Reads a voucher from recognized text and decoded barcodes. A doubtful field is null. */
 export function suggestCouponFields({
   textLines,
@@ -37,9 +29,10 @@ export function suggestCouponFields({
   const printedLines = cleanTextLines(textLines);
   const lines = printedLines.map(foldLine);
 
-  const printedPayloads = readPrintedPayloads(lines, today);
-  const decodedBarcode = selectBarcode(barcodes, printedPayloads.length > 0, today);
-  const payloads = decodedBarcode ? decodePayloads(decodedBarcode.code, today) : printedPayloads;
+  const decodedBarcode = findVoucherBarcode(barcodes, today);
+  const payloads = decodedBarcode
+    ? decodePayloads(decodedBarcode.code, today)
+    : readPrintedPayloads(lines, today);
   const identifyingPayload = payloads.find(
     (candidate) => candidate.chain.barcodeLayout?.identifiesChain,
   );
@@ -47,7 +40,16 @@ export function suggestCouponFields({
   const payload = payloads.find((candidate) => candidate.chain === chain);
 
   const amount = resolveAmount(lines, payload);
-  const barcode = decodedBarcode ?? findPrintedBarcode(payload, amount.amountGrosze);
+  const dates = resolveDates(lines, chain, payload, today);
+
+  // Beside a voucher of a known layout, a shorter code is a product's or an advertisement's.
+  const hasKnownLayout =
+    payloads.length > 0 || (chain?.barcodeLayout !== undefined && amount.containerCount !== null);
+  const barcode =
+    decodedBarcode ??
+    (hasKnownLayout
+      ? findPrintedBarcode(payload, amount.amountGrosze)
+      : findFallbackBarcode(barcodes));
 
   return {
     code: barcode?.code ?? null,
@@ -56,7 +58,7 @@ export function suggestCouponFields({
     networkId: chain?.networkId ?? null,
     customStore: chain?.networkId === 'other' ? chain.name : null,
     ...amount,
-    ...resolveDates(lines, chain, payload, today),
+    ...dates,
     notes: findBranchRestriction(printedLines),
   };
 }

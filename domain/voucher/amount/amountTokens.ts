@@ -28,7 +28,7 @@ export function findAmountTokens(line: string): AmountToken[] {
   for (const match of line.matchAll(AMOUNT_PATTERN)) {
     const [text, zlotyDigits = '', separator, groszeDigits = '', currency] = match;
     const digits = zlotyDigits + groszeDigits;
-    if (countDigits(digits) === 0) continue;
+    if (countDigits(digits) === 0 && !(separator && currency)) continue;
     const textBefore = line.slice(previousEnd, match.index);
     previousEnd = match.index + text.length;
     tokens.push({

@@ -1,16 +1,24 @@
 import { findAmountTokens } from '@/domain/voucher/amount/amountTokens';
 import { UNIT_PRICES_GROSZE } from '@/domain/voucher/depositSystem';
 import { DIGIT, repairDigits } from '@/domain/voucher/text/digits';
-import { containsPhrase } from '@/domain/voucher/text/fuzzyMatch';
+import { createPhraseMatcher } from '@/domain/voucher/text/fuzzyMatch';
 
 const MAX_ITEM_COUNT = 8;
 const MAX_ITEM_WORD_COUNT = 4;
 
-const COUNT_PATTERN = new RegExp(`(?<![a-z\\d©@]|\\d[.,])(${DIGIT}{1,3}|[|!]) ?(?:x|szt)`);
+// The "x" can be misread, or lost before a container name.
+const COUNT_PATTERN = new RegExp(
+  `(?<![a-z\\d©@]|\\d[.,])(${DIGIT}{1,3}|[|!]) ?(?:x|szt|[k*%«»] |(?<=\\d )(?=but|pusz|pet|alu|szk|opak))`,
+);
+const EXACT_COUNT_PATTERN = /\b\d{1,3} ?(?:x|szt\.?) ?(?:[a-z]{2}|\d{1,3}[.,]\d\d)/;
 const SHORT_CONTAINER_PATTERN = /(?<![a-wyz])(?:but|pet|alu|szklo)(?![a-z])/;
-const CONTAINER_NAMES = ['butelka', 'puszka', 'plastikowa', 'bez kaucji'];
+const hasNonDepositWord = createPhraseMatcher(['bez kaucji', 'bez']);
+const hasGlassWord = createPhraseMatcher(['szkl', 'szkto']);
+const hasContainerName = createPhraseMatcher(['butelka', 'puszka', 'plastikowa', 'bez kaucji']);
+// Inflected container names, and the name of the machine.
+const PROSE_PATTERN = /(?:butel|pusz)(?:ek|ki|ke|komat)/;
 // These also occur in headings and terms, so they mark an item only after a count.
-const ITEM_WORDS = ['opakowania', 'kaucja', 'plast', 'szkl', 'but', 'pus'];
+const hasItemWord = createPhraseMatcher(['opakowania', 'kaucja', 'plast', 'szkl', 'but', 'pus']);
 
 export interface ItemSum {
   containerCount: number;
@@ -24,11 +32,11 @@ export interface LineItem {
   isVerified: boolean;
 }
 
+const EMPTY_SUM: ItemSum = { containerCount: 0, grosze: 0 };
+
 function getUnitPrice(line: string): number {
-  if (containsPhrase(line, ['bez kaucji', 'bez'])) return UNIT_PRICES_GROSZE.nonDeposit;
-  return containsPhrase(line, ['szkl', 'szkto'])
-    ? UNIT_PRICES_GROSZE.glass
-    : UNIT_PRICES_GROSZE.plasticOrCan;
+  if (hasNonDepositWord(line)) return UNIT_PRICES_GROSZE.nonDeposit;
+  return hasGlassWord(line) ? UNIT_PRICES_GROSZE.glass : UNIT_PRICES_GROSZE.plasticOrCan;
 }
 
 function reconcileItem(count: number | null, unitGrosze: number, amounts: number[]): LineItem {
@@ -59,18 +67,21 @@ export function parseLineItem(line: string): LineItem | null {
   const amounts = findAmountTokens(description)
     .filter((token) => token.hasSeparator || token.hasCurrencySuffix)
     .map((token) => token.grosze);
-  const namesContainer =
-    SHORT_CONTAINER_PATTERN.test(description) || containsPhrase(description, CONTAINER_NAMES);
+  const namesContainer = SHORT_CONTAINER_PATTERN.test(description) || hasContainerName(description);
 
   if (!countMatch) {
-    const isSentence = (line.match(/[a-z]{3,}/g) ?? []).length > MAX_ITEM_WORD_COUNT;
-    return namesContainer && !isSentence ? reconcileItem(null, getUnitPrice(line), amounts) : null;
+    const isProse =
+      PROSE_PATTERN.test(line) || (line.match(/[a-z]{3,}/g) ?? []).length > MAX_ITEM_WORD_COUNT;
+    return namesContainer && !isProse ? reconcileItem(null, getUnitPrice(line), amounts) : null;
   }
-  if (!namesContainer && amounts.length === 0 && !containsPhrase(description, ITEM_WORDS))
-    return null;
+
   const [, countText = ''] = countMatch;
   const count = Number(repairDigits(countText.replace(/[|!]/, '1')));
-  return reconcileItem(count, getUnitPrice(description), amounts);
+  const item = reconcileItem(count, getUnitPrice(line), amounts);
+  if (namesContainer || hasItemWord(description)) return item;
+  if (!EXACT_COUNT_PATTERN.test(line)) return null;
+  // An unknown name is an item or noise, which only another source can decide.
+  return amounts.length > 0 ? item : { ...item, readings: [...item.readings, EMPTY_SUM] };
 }
 
 /** Returns every total that the readings of `items` allow: none when an item is illegible. */
@@ -84,6 +95,6 @@ export function listItemSums(items: readonly LineItem[]): ItemSum[] {
           grosze: sum.grosze + grosze,
         })),
       ),
-    [{ containerCount: 0, grosze: 0 }],
+    [EMPTY_SUM],
   );
 }

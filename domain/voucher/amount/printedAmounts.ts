@@ -3,9 +3,10 @@ import { findAmountTokens } from '@/domain/voucher/amount/amountTokens';
 import type { AmountToken } from '@/domain/voucher/amount/amountTokens';
 import { parseLineItem } from '@/domain/voucher/amount/lineItems';
 import type { LineItem } from '@/domain/voucher/amount/lineItems';
-import { containsPhrase } from '@/domain/voucher/text/fuzzyMatch';
+import { repairAmountLines } from '@/domain/voucher/amount/repairAmountLines';
+import { createPhraseMatcher } from '@/domain/voucher/text/fuzzyMatch';
 
-const TOTAL_LABELS = [
+const hasTotalLabel = createPhraseMatcher([
   'suma',
   'suna',
   'suha',
@@ -16,12 +17,14 @@ const TOTAL_LABELS = [
   'wartosc',
   'do zwrotu',
   'do wyplaty',
-];
-const TERMS_WORDS = ['minimaln', 'minimum', 'zakup', 'powyzej', 'najmniej'];
+]);
+const hasTermsWord = createPhraseMatcher(['minimaln', 'minimum', 'zakup', 'powyzej', 'najmniej']);
+// A sentence about a minimum purchase, whose amount is wrapped to the next line.
+const UNFINISHED_TERMS_PATTERN = /(?:minim|\bmin\b|powyzej|najmniej)\D{0,30}$/;
 const UNIT_PRICE_SUFFIX_PATTERN = /^ ?(?:za |\/ ?szt)/;
-// A count or an "x" that recognition separated from the rest of its item.
-const SPLIT_COUNT_PATTERN = /^(\d{1,3})\s?x\s(?=[a-z])/gm;
 const CONTEXT_LENGTH = 30;
+// Lines of noise, or a detached column of line totals, can separate the total from its label.
+const MAX_LABEL_LINE_DISTANCE = 4;
 
 /**
  * `total` has its label on the same line, and `belowLabel` on an earlier one. An `unlabelled`
@@ -34,22 +37,27 @@ export interface PrintedAmount {
   role: AmountRole;
 }
 
-/** Returns null for an amount in the terms of use. */
-function findAmountRole(token: AmountToken, previousLines: string): AmountRole | null {
-  const lineContext = token.textBefore.slice(-CONTEXT_LENGTH);
-  const startsLine = !/[a-z]{4}/.test(lineContext);
-  const context = startsLine ? (previousLines + lineContext).slice(-CONTEXT_LENGTH) : lineContext;
-  const hasCurrency = token.hasCurrencyPrefix || token.hasCurrencySuffix;
+function isTotalHeading(line: string): boolean {
+  return /\bpln\b/.test(line) || (hasTotalLabel(line) && !hasTermsWord(line));
+}
 
-  if (token.hasCurrencyPrefix && startsLine) return 'total';
-  if (containsPhrase(context, TERMS_WORDS) || UNIT_PRICE_SUFFIX_PATTERN.test(token.textAfter))
-    return null;
-  if (containsPhrase(context, TOTAL_LABELS) && (token.hasSeparator || hasCurrency)) {
-    return containsPhrase(lineContext, TOTAL_LABELS) ? 'total' : 'belowLabel';
-  }
-  if (token.hasCurrencyPrefix) return 'total';
-  if (token.hasSeparator && /pln\W*$/.test(context)) return 'belowLabel';
-  return token.hasSeparator && hasCurrency ? 'unlabelled' : 'fragment';
+/** Returns null for an amount in the terms of use. */
+function findAmountRole(
+  token: AmountToken,
+  previousLine: string,
+  followsHeading: boolean,
+): AmountRole | null {
+  const { hasSeparator, hasCurrencyPrefix, hasCurrencySuffix, textBefore, textAfter } = token;
+  const label = textBefore.slice(-CONTEXT_LENGTH);
+  if (hasTermsWord(label) || UNIT_PRICE_SUFFIX_PATTERN.test(textAfter)) return null;
+  if (hasCurrencyPrefix) return 'total';
+  if (!hasSeparator && !hasCurrencySuffix) return 'fragment';
+  if (hasTotalLabel(label)) return 'total';
+
+  const startsLine = !/[a-z]{4}/.test(label);
+  if (startsLine && UNFINISHED_TERMS_PATTERN.test(previousLine)) return null;
+  if (startsLine && followsHeading) return 'belowLabel';
+  return hasSeparator && hasCurrencySuffix ? 'unlabelled' : 'fragment';
 }
 
 /** Splits the folded `lines` into line items and the amounts outside them. */
@@ -59,18 +67,22 @@ export function readPrintedAmounts(lines: readonly string[]): {
 } {
   const items: LineItem[] = [];
   const amounts: PrintedAmount[] = [];
-  let previousLines = '';
+  let headingIndex = -Infinity;
 
-  for (const line of lines.join('\n').replace(SPLIT_COUNT_PATTERN, '$1 x ').split('\n')) {
+  repairAmountLines(lines).forEach((line, index, allLines) => {
     const item = parseLineItem(line);
     if (item) items.push(item);
-    for (const token of findAmountTokens(line)) {
-      const role = findAmountRole(token, previousLines);
+    const tokens = findAmountTokens(line).filter(({ grosze }) => isValidAmount(grosze));
+    for (const token of tokens) {
+      const role = findAmountRole(
+        token,
+        allLines[index - 1] ?? '',
+        index - headingIndex <= MAX_LABEL_LINE_DISTANCE,
+      );
       const belongsToItem = item !== null && role !== 'total';
-      if (role && !belongsToItem && isValidAmount(token.grosze))
-        amounts.push({ grosze: token.grosze, role });
+      if (role && !belongsToItem) amounts.push({ grosze: token.grosze, role });
     }
-    previousLines = `${previousLines}${line} `.slice(-CONTEXT_LENGTH);
-  }
+    if (!tokens.some((token) => token.hasSeparator) && isTotalHeading(line)) headingIndex = index;
+  });
   return { items, amounts };
 }

@@ -4,9 +4,11 @@ import type { ItemSum, LineItem } from '@/domain/voucher/amount/lineItems';
 import { readPrintedAmounts } from '@/domain/voucher/amount/printedAmounts';
 import type { PrintedAmount } from '@/domain/voucher/amount/printedAmounts';
 import type { Payload } from '@/domain/voucher/barcodeLayouts';
-import { isSumOfUnitPrices } from '@/domain/voucher/depositSystem';
+import { isSumOfUnitPrices, UNIT_PRICES_GROSZE } from '@/domain/voucher/depositSystem';
 import { getEditDistance } from '@/domain/voucher/text/fuzzyMatch';
 import type { CouponSuggestion } from '@/types/couponSuggestion';
+
+const MISREAD_ZERO_PATTERN = /[68]$/;
 
 interface AmountEvidence {
   payload: Payload | undefined;
@@ -52,33 +54,51 @@ function findConfirmedAmount({ payload, amounts, itemSums }: AmountEvidence): nu
   );
 }
 
-/** A larger total is possible when an item line is lost, unless one misread digit explains it. */
+/** A total can exceed the items when an item line is lost, unless one misread digit explains it. */
 function contradictsItems(totalGrosze: number, { items, itemSums }: AmountEvidence): boolean {
   const [verifiedSum] = listItemSums(items.filter((item) => item.isVerified));
-  if (!verifiedSum) return false;
-  if (totalGrosze < verifiedSum.grosze) return true;
+  if (verifiedSum && totalGrosze < verifiedSum.grosze) return true;
   return itemSums.some(({ grosze }) => getEditDistance(String(grosze), String(totalGrosze)) === 1);
 }
 
-/** Returns the amount of the best source, unless another source contradicts it. */
+/** True for a unit price or a line total that recognition detached from its item. */
+function isItemColumn(grosze: number, items: readonly LineItem[]): boolean {
+  return items.some(({ readings }) =>
+    readings.some(
+      (reading) => grosze === reading.grosze || grosze === reading.grosze / reading.containerCount,
+    ),
+  );
+}
+
+/** Returns the amount of a single source, unless another source contradicts it. */
 function findUncontestedAmount(evidence: AmountEvidence): number | undefined {
   const { payload, amounts, items, itemSums } = evidence;
-  const belowLabel = listGrosze(amounts, 'belowLabel');
-  const sources = [
-    listGrosze(amounts, 'total'),
-    belowLabel.length > 0 ? [Math.max(...belowLabel)] : [],
-  ];
-  const totals = [
-    ...(sources.find((values) => values.length > 0) ?? []),
-    ...(payload?.amountGrosze ? [payload.amountGrosze] : []),
-  ];
-  if (totals.length > 0)
-    return findOnlyValue(totals.filter((grosze) => !contradictsItems(grosze, evidence)));
+  const listDetached = (role: PrintedAmount['role']) =>
+    listGrosze(amounts, role).filter((grosze) => !isItemColumn(grosze, items));
+  const totals = listGrosze(amounts, 'total');
 
-  const unlabelled = listGrosze(amounts, 'unlabelled');
-  if (items.length === 0) return findOnlyValue(unlabelled);
-  const itemGrosze = findOnlyValue(itemSums.map(({ grosze }) => grosze));
-  return itemGrosze && unlabelled.every((grosze) => grosze <= itemGrosze) ? itemGrosze : undefined;
+  const candidates = totals.length > 0 ? totals : listDetached('belowLabel');
+
+  if (candidates.length > 0) {
+    if (candidates.some((grosze) => contradictsItems(grosze, evidence))) return undefined;
+  } else if (itemSums.length > 0) {
+    candidates.push(...listDetached('unlabelled'), ...itemSums.map(({ grosze }) => grosze));
+  } else if (items.length <= 1) {
+    candidates.push(
+      ...listDetached('unlabelled').filter((grosze) => grosze !== UNIT_PRICES_GROSZE.plasticOrCan),
+    );
+  }
+  if (payload?.amountGrosze) candidates.push(payload.amountGrosze);
+  return findOnlyValue(candidates);
+}
+
+/** Accepts any grosze, as on a coupon that is not for containers, when the text has one amount. */
+function findSoleAmount({ payload, amounts, items }: AmountEvidence): number | undefined {
+  if (payload || items.length > 0) return undefined;
+  const grosze = findOnlyValue(
+    amounts.filter(({ role }) => role !== 'fragment').map((amount) => amount.grosze),
+  );
+  return MISREAD_ZERO_PATTERN.test(String(grosze)) ? undefined : grosze;
 }
 
 /** Cross-checks the code, the printed total and the line items of the folded `lines`. */
@@ -89,7 +109,11 @@ export function resolveAmount(
   const { items, amounts } = readPrintedAmounts(lines);
   const itemSums = listItemSums(items).filter(({ grosze }) => isValidAmount(grosze));
   const evidence = { payload, amounts, items, itemSums };
-  const amountGrosze = findConfirmedAmount(evidence) ?? findUncontestedAmount(evidence) ?? null;
+  const amountGrosze =
+    findConfirmedAmount(evidence) ??
+    findUncontestedAmount(evidence) ??
+    findSoleAmount(evidence) ??
+    null;
   const containerCounts = itemSums
     .filter(({ grosze }) => grosze === amountGrosze)
     .map(({ containerCount }) => containerCount);

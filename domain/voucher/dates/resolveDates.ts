@@ -5,12 +5,12 @@ import type { PeriodRules } from '@/domain/voucher/dates/periodRules';
 import { readPrintedDates } from '@/domain/voucher/dates/printedDates';
 import type { PrintedDate } from '@/domain/voucher/dates/printedDates';
 import { findPrintedPeriodDays, isCustomaryPeriod } from '@/domain/voucher/dates/printedPeriod';
+import { MAX_PERIOD_DAYS } from '@/domain/voucher/depositSystem';
 import { getMisreadCost } from '@/domain/voucher/text/digits';
 import type { CalendarDate } from '@/types/calendar';
 import type { CouponSuggestion } from '@/types/couponSuggestion';
 import { addCalendarDays, countDaysBetween } from '@/utils/calendarDate';
 
-const MAX_PERIOD_DAYS = 366;
 const MAX_DATE_COUNT = 8;
 // One arbitrary digit or two similar ones.
 const MAX_MISREAD_COST = 2;
@@ -43,6 +43,30 @@ function findConfirmedIssueDate(
   return printedDate?.date ?? (payload.verifiedCode ? codeDate : undefined);
 }
 
+function listIssueCandidates(
+  pastDates: readonly PrintedDate[],
+  payload: Payload | undefined,
+  confirmedIssueDate: CalendarDate | undefined,
+): CalendarDate[] {
+  // A font can cause the same misreading in both dates, which must not outvote the code.
+  const printedDates = pastDates
+    .map(({ date }) => date)
+    .filter((date) => !confirmedIssueDate || getMisreadCost(confirmedIssueDate, date) !== 1);
+  return payload?.issueDate ? [...printedDates, payload.issueDate] : printedDates;
+}
+
+/** Two dates that are a customary period apart confirm each other, even without their labels. */
+function findDatePair(
+  issueCandidates: readonly CalendarDate[],
+  dates: readonly PrintedDate[],
+): SuggestedDates | null {
+  for (const issueDate of issueCandidates) {
+    const expiry = dates.find(({ date }) => isCustomaryPeriod(countDaysBetween(issueDate, date)));
+    if (expiry) return suggestPrintedExpiry(issueDate, expiry.date);
+  }
+  return null;
+}
+
 /** Decides which of two dates is misread when the known period does not connect them. */
 function reconcileDates(
   issueDate: CalendarDate,
@@ -50,9 +74,6 @@ function reconcileDates(
   isIssueConfirmed: boolean,
   rules: PeriodRules,
 ): SuggestedDates {
-  const periodDays = countDaysBetween(issueDate, expiryDate);
-  if (isCustomaryPeriod(periodDays)) return suggestPrintedExpiry(issueDate, expiryDate);
-
   const expected = deriveExpiry(issueDate, rules);
   const expiryCost =
     expected.expirySource === 'defaultPeriod'
@@ -67,6 +88,7 @@ function reconcileDates(
       ? suggestFromIssueDate(issueDate, rules)
       : suggestPrintedExpiry(derivedIssueDate, expiryDate);
   }
+  const periodDays = countDaysBetween(issueDate, expiryDate);
   if (periodDays > 0 && periodDays <= MAX_PERIOD_DAYS)
     return suggestPrintedExpiry(issueDate, expiryDate);
   return isIssueConfirmed ? suggestFromIssueDate(issueDate, rules) : NO_DATES;
@@ -80,7 +102,7 @@ export function resolveDates(
   today: CalendarDate,
 ): SuggestedDates {
   const text = lines.join('\n');
-  const rules = { printedPeriodDays: findPrintedPeriodDays(text), chain, today };
+  const rules = { printedPeriodDays: findPrintedPeriodDays(text, chain), chain, today };
   const latestExpiryDate = addCalendarDays(today, MAX_PERIOD_DAYS);
   const dates = readPrintedDates(text, chain, today)
     .filter(({ date }) => date <= latestExpiryDate)
@@ -88,22 +110,14 @@ export function resolveDates(
   const pastDates = dates.filter(({ date }) => date <= today);
   const confirmedIssueDate = findConfirmedIssueDate(pastDates, payload);
 
-  // Two dates that the period connects confirm each other, even when their labels are lost.
-  const issueCandidates = confirmedIssueDate
-    ? [confirmedIssueDate]
-    : [...pastDates.map(({ date }) => date), payload?.issueDate];
-  for (const candidate of issueCandidates) {
-    if (!candidate) continue;
-    const { expiryDate } = deriveExpiry(candidate, rules);
-    if (dates.some(({ date }) => date === expiryDate))
-      return suggestPrintedExpiry(candidate, expiryDate);
-  }
+  const issueCandidates = listIssueCandidates(pastDates, payload, confirmedIssueDate);
+  const datePair = findDatePair(issueCandidates, dates);
+  if (datePair) return datePair;
 
   const expiryDate = dates.find(({ role }) => role === 'expiry')?.date;
   const issueDate =
     confirmedIssueDate ??
     pastDates.find(({ role }) => role === 'issue')?.date ??
-    payload?.issueDate ??
     pastDates.find(({ role }) => role === 'unlabelled')?.date;
 
   if (issueDate && expiryDate)

@@ -23,41 +23,54 @@ export function getSkeleton(foldedText: string): string {
     .replace(/./g, (character) => CANONICAL_GLYPHS[character] ?? character);
 }
 
-/** Returns the last row of the Levenshtein matrix whose first row is `firstRow`. */
-function computeDistanceRow(text: string, pattern: string, firstRow: number[]): number[] {
-  let row = firstRow;
-  for (let patternIndex = 0; patternIndex < pattern.length; patternIndex += 1) {
+/** Turns `row`, the first row of a Levenshtein matrix, into its last row. */
+function fillDistanceRow(text: string, pattern: string, row: number[]): number[] {
+  for (const patternCharacter of pattern) {
     let diagonal = Infinity;
     let left = Infinity;
-    row = row.map((above, column) => {
-      const substitutionCost = text[column - 1] === pattern[patternIndex] ? 0 : 1;
-      left = Math.min(diagonal + substitutionCost, above + 1, left + 1);
+    for (let column = 0; column < row.length; column += 1) {
+      const above = row[column] ?? Infinity;
+      left = text[column - 1] === patternCharacter ? diagonal : Math.min(diagonal, above, left) + 1;
+      row[column] = left;
       diagonal = above;
-      return left;
-    });
+    }
   }
   return row;
 }
 
+/** A fast filter: of `maxErrorCount` + 1 pieces of `pattern`, an occurrence keeps one intact. */
+function containsIntactPiece(text: string, pattern: string, maxErrorCount: number): boolean {
+  const pieceLength = Math.floor(pattern.length / (maxErrorCount + 1));
+  for (let start = 0; start + pieceLength <= pattern.length; start += pieceLength) {
+    if (text.includes(pattern.slice(start, start + pieceLength))) return true;
+  }
+  return false;
+}
+
 export function getEditDistance(text: string, pattern: string): number {
   const firstRow = Array.from({ length: text.length + 1 }, (_, column) => column);
-  return computeDistanceRow(text, pattern, firstRow)[text.length] ?? 0;
+  return fillDistanceRow(text, pattern, firstRow)[text.length] ?? 0;
 }
 
 /** Returns the error count of the best occurrence of one skeleton in another, or null for none. */
 export function findSubstringErrorCount(text: string, pattern: string): number | null {
   if (text.includes(pattern)) return 0;
   if (pattern.length < MIN_FUZZY_LENGTH) return null;
+  const maxErrorCount = Math.floor((pattern.length - 1) / CHARACTERS_PER_ERROR);
+  if (!containsIntactPiece(text, pattern, maxErrorCount)) return null;
   // A first row of zeros lets the occurrence start at any column.
   const firstRow = new Array<number>(text.length + 1).fill(0);
-  const errorCount = computeDistanceRow(text, pattern, firstRow).reduce((left, right) =>
+  const errorCount = fillDistanceRow(text, pattern, firstRow).reduce((left, right) =>
     Math.min(left, right),
   );
-  return errorCount < pattern.length / CHARACTERS_PER_ERROR ? errorCount : null;
+  return errorCount <= maxErrorCount ? errorCount : null;
 }
 
-/** True when `foldedText` holds one of `phrases`, despite split words and misread characters. */
-export function containsPhrase(foldedText: string, phrases: readonly string[]): boolean {
-  const skeleton = getSkeleton(foldedText);
-  return phrases.some((phrase) => findSubstringErrorCount(skeleton, getSkeleton(phrase)) !== null);
+/** Returns a test for whether folded text holds one of `phrases`, even split or misread. */
+export function createPhraseMatcher(phrases: readonly string[]): (foldedText: string) => boolean {
+  const patterns = phrases.map(getSkeleton);
+  return (foldedText) => {
+    const skeleton = getSkeleton(foldedText);
+    return patterns.some((pattern) => findSubstringErrorCount(skeleton, pattern) !== null);
+  };
 }
