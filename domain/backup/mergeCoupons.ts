@@ -4,41 +4,42 @@ import type { Coupon } from '@/types/coupon';
 
 interface CouponIndex {
   byId: Map<string, Coupon>;
-  /** Has no entry for the null key of a coupon without a code. */
-  byDuplicateKey: Map<string | null, Coupon>;
-}
-
-function addToIndex(index: CouponIndex, coupon: Coupon): void {
-  index.byId.set(coupon.id, coupon);
-  if (coupon.code !== null) index.byDuplicateKey.set(getDuplicateKey(coupon), coupon);
-}
-
-function removeFromIndex(index: CouponIndex, coupon: Coupon): void {
-  index.byId.delete(coupon.id);
-  index.byDuplicateKey.delete(getDuplicateKey(coupon));
+  byDuplicateKey: Map<string, Coupon>;
 }
 
 /** Between two ids with one code, a redeemed coupon wins. Otherwise the newer one does. */
-function canReplace(candidate: Coupon, existing: Coupon): boolean {
+function canReplaceDuplicate(candidate: Coupon, duplicate: Coupon): boolean {
   const isCandidateRedeemed = candidate.status === 'redeemed';
-  const isExistingRedeemed = existing.status === 'redeemed';
-  if (candidate.id !== existing.id && isCandidateRedeemed !== isExistingRedeemed) {
-    return isCandidateRedeemed;
-  }
-  return candidate.updatedAt > existing.updatedAt;
+  const isDuplicateRedeemed = duplicate.status === 'redeemed';
+  if (isCandidateRedeemed !== isDuplicateRedeemed) return isCandidateRedeemed;
+  return candidate.updatedAt > duplicate.updatedAt;
 }
 
-/** Inserts `candidate` only if it wins against every coupon that has its id or its code. */
-function insertCoupon(index: CouponIndex, candidate: Coupon): 'added' | 'updated' | 'skipped' {
-  const idMatch = index.byId.get(candidate.id);
-  if (idMatch && !canReplace(candidate, idMatch)) return 'skipped';
-  const codeMatch = index.byDuplicateKey.get(getDuplicateKey(candidate));
-  if (codeMatch && !canReplace(candidate, codeMatch)) return 'skipped';
+/** Skips `candidate` when its id is in the index, or when it loses to a coupon with its code. */
+function insertCoupon(index: CouponIndex, candidate: Coupon): 'inserted' | 'replaced' | 'skipped' {
+  if (index.byId.has(candidate.id)) return 'skipped';
+  const duplicateKey = getDuplicateKey(candidate);
+  const duplicate = duplicateKey === null ? undefined : index.byDuplicateKey.get(duplicateKey);
+  if (duplicate && !canReplaceDuplicate(candidate, duplicate)) return 'skipped';
 
-  if (idMatch) removeFromIndex(index, idMatch);
-  if (codeMatch) removeFromIndex(index, codeMatch);
-  addToIndex(index, candidate);
-  return idMatch || codeMatch ? 'updated' : 'added';
+  if (duplicate) index.byId.delete(duplicate.id);
+  if (duplicateKey !== null) index.byDuplicateKey.set(duplicateKey, candidate);
+  index.byId.set(candidate.id, candidate);
+  return duplicate ? 'replaced' : 'inserted';
+}
+
+/** Returns the ids of the local coupons that have a newer imported version. */
+function findOutdatedIds(
+  localCoupons: readonly Coupon[],
+  importedCoupons: readonly Coupon[],
+): Set<string> {
+  const importedById = new Map(importedCoupons.map((coupon) => [coupon.id, coupon]));
+  const outdatedIds = new Set<string>();
+  for (const { id, updatedAt } of localCoupons) {
+    const importedCoupon = importedById.get(id);
+    if (importedCoupon && importedCoupon.updatedAt > updatedAt) outdatedIds.add(id);
+  }
+  return outdatedIds;
 }
 
 /** Each list must have unique ids. The result also has one coupon per code and network. */
@@ -46,33 +47,34 @@ export function mergeCoupons(
   localCoupons: readonly Coupon[],
   importedCoupons: readonly Coupon[],
 ): { coupons: Coupon[]; counts: ImportCounts } {
+  const outdatedIds = findOutdatedIds(localCoupons, importedCoupons);
   const index: CouponIndex = { byId: new Map(), byDuplicateKey: new Map() };
-  localCoupons.forEach((coupon) => insertCoupon(index, coupon));
+  for (const coupon of localCoupons) {
+    if (!outdatedIds.has(coupon.id)) insertCoupon(index, coupon);
+  }
 
   let addedCount = 0;
-  let updatedCount = 0;
   let remainingCoupons = importedCoupons;
-  // Replacing a local coupon can free the id or the code that blocked an imported one. Repeating
-  // until nothing is replaced makes a second import of the same file change nothing.
-  let hasReplacedCoupon = true;
-  while (hasReplacedCoupon) {
-    const previousUpdatedCount = updatedCount;
+  let hasFreedId: boolean;
+  // Replacing a duplicate frees its id, which may have blocked an earlier imported coupon.
+  // Without another pass, a second import of the same file would add that coupon.
+  do {
+    hasFreedId = false;
     const skippedCoupons: Coupon[] = [];
     for (const coupon of remainingCoupons) {
       const outcome = insertCoupon(index, coupon);
-      if (outcome === 'added') addedCount += 1;
-      else if (outcome === 'updated') updatedCount += 1;
-      else skippedCoupons.push(coupon);
+      if (outcome === 'skipped') skippedCoupons.push(coupon);
+      if (outcome === 'replaced') hasFreedId = true;
+      if (outcome === 'inserted' && !outdatedIds.has(coupon.id)) addedCount += 1;
     }
     remainingCoupons = skippedCoupons;
-    hasReplacedCoupon = updatedCount > previousUpdatedCount;
-  }
+  } while (hasFreedId);
 
   return {
     coupons: [...index.byId.values()],
     counts: {
       addedCount,
-      updatedCount,
+      updatedCount: importedCoupons.length - addedCount - remainingCoupons.length,
       unchangedCount: remainingCoupons.length,
       removedCount: localCoupons.length + addedCount - index.byId.size,
     },
