@@ -7,7 +7,7 @@ import { SegmentedControl } from '@/components/ui/controls/SegmentedControl';
 import { ControlledTextField } from '@/components/ui/form/ControlledTextField';
 import { SPACING } from '@/constants/layout';
 import { MONOSPACE_FONT_FAMILY } from '@/constants/typography';
-import { getTypedCodeValues } from '@/domain/couponForm/codeValues';
+import { getCodeFields, getTypedCodeValues } from '@/domain/couponForm/codeValues';
 import { describeFieldsReadFromCode } from '@/domain/couponForm/formMessages';
 import { changeCode } from '@/domain/couponForm/formSuggestions';
 import type { CouponFieldProps } from '@/hooks/couponForm/use-coupon-form';
@@ -21,12 +21,19 @@ const FORMAT_OPTIONS = [
   { value: 'QR', label: 'QR' },
 ] as const;
 
-export function CodeField({ control, values, updateValues }: CouponFieldProps) {
+interface CodeFieldProps extends CouponFieldProps {
+  /** The code that the notice at the top of the form already describes. */
+  capturedCode: string | null;
+}
+
+export function CodeField({ control, values, updateValues, capturedCode }: CodeFieldProps) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const route = useRoute();
   const environment = useFormEnvironment();
   const hasCode = values.codeText !== '';
+  const isCapturedCode = getCodeFields(values).code === capturedCode;
+  const readFieldsHint = isCapturedCode ? undefined : describeFieldsReadFromCode(values, t);
 
   function applyTypedCode(codeText: string) {
     updateValues((current) =>
@@ -47,7 +54,7 @@ export function CodeField({ control, values, updateValues }: CouponFieldProps) {
         name="codeText"
         label={t('couponForm.code')}
         placeholder={t('couponForm.codePlaceholder')}
-        hint={hasCode ? describeFieldsReadFromCode(values, t) : t('couponForm.codeOptional')}
+        hint={hasCode ? readFieldsHint : t('couponForm.codeOptional')}
         autoCapitalize="none"
         autoCorrect={false}
         spellCheck={false}

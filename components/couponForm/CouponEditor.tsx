@@ -102,7 +102,7 @@ export function CouponEditor({
         <ValidityFields {...fieldProps} isCaptured={capture !== undefined} />
       </View>
       <View ref={createSectionRef('codeText')} collapsable={false}>
-        <CodeField {...fieldProps} />
+        <CodeField {...fieldProps} capturedCode={capture?.suggestion.code ?? null} />
       </View>
       <View ref={createSectionRef('notes')} collapsable={false}>
         <NotesField {...fieldProps} />

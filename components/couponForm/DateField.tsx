@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, useWindowDimensions } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { TouchTarget } from '@/components/ui/controls/TouchTarget';
 import { LabeledField } from '@/components/ui/form/LabeledField';
@@ -15,8 +15,8 @@ import { useServices } from '@/hooks/use-services';
 import type { CalendarDate } from '@/types/calendar';
 import { getCalendarDate, getLocalTime } from '@/utils/calendarDate';
 
-/** Fits a date and the icon at a font scale of 1. Two wider fields wrap onto separate rows. */
-const MIN_WIDTH = 136;
+const ICON_SIZE = 20;
+const WIDTH_WITHOUT_TEXT = 2 * OUTLINE_WIDTH + SPACING.lg + ICON_SIZE + SPACING.md;
 
 interface DateFieldProps {
   control: CouponFieldProps['control'];
@@ -29,10 +29,10 @@ interface DateFieldProps {
 export function DateField({ control, name, hint, maximumDate, onPick }: DateFieldProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
   const { formatCalendarDate } = useFormatters();
   const { DateTimeDialog } = useServices();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const [textWidth, setTextWidth] = useState(0);
   const {
     field: { value: date },
     fieldState: { error },
@@ -51,17 +51,22 @@ export function DateField({ control, name, hint, maximumDate, onPick }: DateFiel
       label={label}
       hint={hint}
       errorMessage={error?.message}
-      style={[styles.root, { flexBasis: MIN_WIDTH * fontScale }]}
+      // The date, and not the longer hint, decides whether two fields share a row.
+      style={[styles.root, { flexBasis: WIDTH_WITHOUT_TEXT + textWidth }]}
     >
       <TouchTarget
         label={`${label}, ${dateText}`}
         onPress={openDialog}
         style={[styles.frame, error && styles.invalidFrame]}
       >
-        <AppText variant="rowTitle" style={styles.digits}>
+        <AppText
+          variant="rowTitle"
+          onLayout={(event) => setTextWidth(Math.ceil(event.nativeEvent.layout.width))}
+          style={styles.digits}
+        >
           {dateText}
         </AppText>
-        <AppIcon name="calendar-today" size={20} />
+        <AppIcon name="calendar-today" size={ICON_SIZE} />
       </TouchTarget>
       <DateTimeDialog
         isOpen={isDialogOpen}
@@ -90,5 +95,5 @@ const useStyles = createStylesHook((palette) => ({
     borderColor: palette.primary,
   },
   invalidFrame: { borderColor: palette.error },
-  digits: { flexShrink: 1, fontSize: 15, fontWeight: '600' },
+  digits: { fontSize: 15, fontWeight: '600', fontVariant: ['tabular-nums'] },
 }));

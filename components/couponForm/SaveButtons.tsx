@@ -29,6 +29,6 @@ export function SaveButtons({ onSave, onSaveAndScan }: SaveButtonsProps) {
 
 const styles = StyleSheet.create({
   root: { flexDirection: 'row', gap: SPACING.md },
-  scanNextAction: { width: 156 },
+  scanNextAction: { width: '42%', minWidth: 138 },
   mainAction: { flex: 1 },
 });

@@ -20,13 +20,15 @@ export function StoreFields({ control, values, updateValues }: CouponFieldProps)
       <LabeledField label={t('couponForm.store')} errorMessage={error?.message}>
         <View role="radiogroup" aria-label={t('couponForm.store')} style={styles.chipGrid}>
           {NETWORK_IDS.map((networkId) => (
-            <ChoiceChip
-              key={networkId}
-              label={networkId === 'other' ? t('couponForm.otherStore') : NETWORK_NAMES[networkId]}
-              isSelected={networkId === values.networkId}
-              onPress={() => updateValues((current) => changeNetwork(current, networkId, 'user'))}
-              style={styles.gridCell}
-            />
+            <View key={networkId} style={styles.gridCell}>
+              <ChoiceChip
+                label={
+                  networkId === 'other' ? t('couponForm.otherStore') : NETWORK_NAMES[networkId]
+                }
+                isSelected={networkId === values.networkId}
+                onPress={() => updateValues((current) => changeNetwork(current, networkId, 'user'))}
+              />
+            </View>
           ))}
         </View>
       </LabeledField>
@@ -49,7 +51,7 @@ export function StoreFields({ control, values, updateValues }: CouponFieldProps)
 
 const styles = StyleSheet.create({
   root: { gap: SPACING.lg },
-  chipGrid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  chipGrid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
   // Three columns, or fewer when large text widens a chip.
-  gridCell: { flexGrow: 1, minWidth: '31%' },
+  gridCell: { flexGrow: 1, minWidth: '33.3%', padding: SPACING.xs },
 });

@@ -10,12 +10,8 @@ function getChainDays({ networkId, issueDate }: CouponFormValues): number {
 }
 
 export function applyChainPeriod(values: CouponFormValues): CouponFormValues {
-  const dayCount = getChainDays(values);
-  return {
-    ...values,
-    expiryDate: addCalendarDays(values.issueDate, dayCount),
-    expirySource: dayCount === DEFAULT_VALIDITY_DAYS ? 'defaultPeriod' : 'chainPeriod',
-  };
+  const expiryDate = addCalendarDays(values.issueDate, getChainDays(values));
+  return { ...values, expiryDate, expirySource: 'chainPeriod' };
 }
 
 /** Returns the chain's period in days while the form uses the shorter default, otherwise null. */
@@ -38,13 +34,14 @@ export function changeIssueDate(
   return { ...changedValues, expiryDate: addCalendarDays(issueDate, dayCount) };
 }
 
-/** An expiry date that comes from the previous chain's period takes the new chain's period. */
+/** An expiry date that comes from the previous chain's period returns to the default. */
 export function changeNetwork(
   values: CouponFormValues,
   networkId: NetworkId | null,
   storeSource: CouponFormValues['storeSource'],
 ): CouponFormValues {
   const changedValues = { ...values, networkId, storeSource };
-  const isPeriodStale = values.expirySource === 'chainPeriod' && networkId !== values.networkId;
-  return isPeriodStale ? applyChainPeriod(changedValues) : changedValues;
+  if (values.expirySource !== 'chainPeriod' || networkId === values.networkId) return changedValues;
+  const expiryDate = addCalendarDays(values.issueDate, DEFAULT_VALIDITY_DAYS);
+  return { ...changedValues, expiryDate, expirySource: 'defaultPeriod' };
 }

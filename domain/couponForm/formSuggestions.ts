@@ -1,5 +1,10 @@
 import { getCodeValues, getEnteredBarcode, type CodeValues } from '@/domain/couponForm/codeValues';
-import { applyChainPeriod, changeIssueDate, changeNetwork } from '@/domain/couponForm/expiryRules';
+import {
+  applyChainPeriod,
+  changeIssueDate,
+  changeNetwork,
+  findLongerChainDays,
+} from '@/domain/couponForm/expiryRules';
 import {
   createEmptyValues,
   type CouponFormValues,
@@ -29,7 +34,7 @@ function fillUnsetFields(
   const isChainRecognized =
     networkId === values.networkId &&
     (values.storeSource === source || values.issueDateSource === source);
-  return isChainRecognized && values.expirySource === 'defaultPeriod'
+  return isChainRecognized && findLongerChainDays(values) !== null
     ? applyChainPeriod(values)
     : values;
 }

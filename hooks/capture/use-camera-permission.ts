@@ -21,9 +21,10 @@ export function useCameraPermission() {
 
   useEffect(() => {
     void ensurePermission(camera).then(setPermissionStatus);
-    // The user can grant the permission in the system settings and return.
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') void camera.getPermissionStatus().then(setPermissionStatus);
+    // The user can grant the permission in the system settings. Revoking it restarts the app.
+    const subscription = AppState.addEventListener('change', async (appState) => {
+      if (appState !== 'active') return;
+      if ((await camera.getPermissionStatus()) === 'granted') setPermissionStatus('granted');
     });
     return () => subscription.remove();
   }, [camera]);

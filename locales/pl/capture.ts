@@ -37,8 +37,9 @@ export const capture = {
     shutter: 'Zrób zdjęcie',
     preview: 'Zdjęcie bonu',
     reading: 'Odczytujemy bon…',
-    unreadable: 'Nie udało się odczytać – wpisz dane ręcznie.',
-    unreadableAdvice: 'Możesz też wygładzić bon i zrobić ostre zdjęcie bez cieni.',
+    unreadable: 'Nie udało się odczytać – wpisz\u00A0dane ręcznie.',
+    unreadableAdvice:
+      'Możesz też spróbować jeszcze raz: wygładź bon i zrób ostre zdjęcie bez cieni.',
     unavailable: 'Nie udało się wczytać zdjęcia. Spróbuj ponownie lub wybierz inne.',
   },
 };
