@@ -1,3 +1,4 @@
+import { countContainers } from '@/domain/coupon/containerCount';
 import type { MonthGroup } from '@/domain/stats/monthGroups';
 import type { Settings } from '@/types/settings';
 import { sumGrosze } from '@/utils/money';
@@ -23,8 +24,7 @@ export function sumSavings(groups: readonly MonthGroup[], rates: ContainerRates)
     lostGrosze += sumGrosze(expired);
     for (const coupon of redeemed) {
       recoveredGrosze += coupon.amountGrosze;
-      containerCount +=
-        coupon.containerCount ?? Math.round(coupon.amountGrosze / rates.depositPerContainerGrosze);
+      containerCount += countContainers(coupon, rates.depositPerContainerGrosze);
     }
   }
 

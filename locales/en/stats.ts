@@ -9,7 +9,7 @@ export const stats = {
   history: { title: 'History', emptyYear: 'No coupons redeemed in {{year}}.' },
   empty: {
     title: 'Redeem a coupon to see your savings.',
-    description: 'We’ll add up your złoty, bottles and CO₂.',
+    description: 'We’ll add up your złoty, bottles\u00A0and\u00A0CO₂.',
     openWallet: 'Go to Wallet',
   },
 };
