@@ -7,6 +7,7 @@ export interface MapCameraTarget {
   radiusMeters: number;
 }
 
+/** The view fills its parent and draws no attribution. */
 export interface MachineMapViewProps {
   colorScheme: 'light' | 'dark';
   /** The camera moves whenever the identity of this object changes. */
