@@ -8,7 +8,9 @@ const AMOUNT_PATTERN = new RegExp(
     `(?:(${CURRENCY_SUFFIX})|(?![\\d%]|[.,:/-] ?\\d))`,
   'g',
 );
-const CURRENCY_PREFIX_PATTERN = /p ?[li1|] ?[nhm]\W{0,3}$/;
+const CURRENCY_PREFIX_PATTERN = /(?<![a-z])p ?[li1|] ?[nhm]\W{0,3}$/;
+
+const MIN_LEGIBLE_DIGIT_COUNT = 2;
 
 export interface AmountToken {
   grosze: number;
@@ -28,7 +30,9 @@ export function findAmountTokens(line: string): AmountToken[] {
   for (const match of line.matchAll(AMOUNT_PATTERN)) {
     const [text, zlotyDigits = '', separator, groszeDigits = '', currency] = match;
     const digits = zlotyDigits + groszeDigits;
-    if (countDigits(digits) === 0 && !(separator && currency)) continue;
+    // Noise spells many numbers, so one that is mostly letters needs the grosze of a deposit.
+    const isLegible = countDigits(digits) >= MIN_LEGIBLE_DIGIT_COUNT;
+    if (!isLegible && !(separator && /^[05]0$/.test(repairDigits(groszeDigits)))) continue;
     const textBefore = line.slice(previousEnd, match.index);
     previousEnd = match.index + text.length;
     tokens.push({

@@ -1,6 +1,11 @@
 import { findAmountTokens } from '@/domain/voucher/amount/amountTokens';
 import { UNIT_PRICES_GROSZE } from '@/domain/voucher/depositSystem';
-import { DIGIT, repairDigits } from '@/domain/voucher/text/digits';
+import {
+  DIGIT,
+  getMisreadCost,
+  MAX_MISREAD_COST,
+  repairDigits,
+} from '@/domain/voucher/text/digits';
 import { createPhraseMatcher } from '@/domain/voucher/text/fuzzyMatch';
 
 const MAX_ITEM_COUNT = 8;
@@ -39,6 +44,13 @@ function getUnitPrice(line: string): number {
   return hasGlassWord(line) ? UNIT_PRICES_GROSZE.glass : UNIT_PRICES_GROSZE.plasticOrCan;
 }
 
+function canBeMisreadAs(printedGrosze: number, recognizedGrosze: number): boolean {
+  const formatDigits = (grosze: number) => String(grosze).padStart(5, '0');
+  return (
+    getMisreadCost(formatDigits(printedGrosze), formatDigits(recognizedGrosze)) <= MAX_MISREAD_COST
+  );
+}
+
 function reconcileItem(count: number | null, unitGrosze: number, amounts: number[]): LineItem {
   const countReadings =
     count === null ? [] : [{ containerCount: count, grosze: count * unitGrosze }];
@@ -53,11 +65,15 @@ function reconcileItem(count: number | null, unitGrosze: number, amounts: number
   if (count && Object.values(UNIT_PRICES_GROSZE).includes(lineTotal / count)) {
     return { readings: [{ containerCount: count, grosze: lineTotal }], isVerified: true };
   }
-  const totalReadings =
-    lineTotal % unitGrosze === 0
-      ? [{ containerCount: lineTotal / unitGrosze, grosze: lineTotal }]
-      : [];
-  return { readings: [...countReadings, ...totalReadings], isVerified: false };
+  if (lineTotal % unitGrosze === 0) {
+    const totalReading = { containerCount: lineTotal / unitGrosze, grosze: lineTotal };
+    return { readings: [...countReadings, totalReading], isVerified: false };
+  }
+  // The amount is a misreading, or else the item has a price that is not known.
+  const isMisread = [unitGrosze, ...countReadings.map(({ grosze }) => grosze)].some((grosze) =>
+    canBeMisreadAs(grosze, lineTotal),
+  );
+  return { readings: isMisread ? countReadings : [], isVerified: false };
 }
 
 /** Parses a folded line such as `4 x puszka 0.50zl 2,00zl`. Returns null for any other line. */

@@ -28,9 +28,10 @@ const MAX_LABEL_LINE_DISTANCE = 4;
 
 /**
  * `total` has its label on the same line, and `belowLabel` on an earlier one. An `unlabelled`
- * amount has only a currency. A `fragment` is too weak to do more than confirm another source.
+ * amount has only a currency, and a `bare` one only a decimal separator. A `fragment` is too weak
+ * to do more than confirm another source.
  */
-type AmountRole = 'total' | 'belowLabel' | 'unlabelled' | 'fragment';
+type AmountRole = 'total' | 'belowLabel' | 'unlabelled' | 'bare' | 'fragment';
 
 export interface PrintedAmount {
   grosze: number;
@@ -49,15 +50,17 @@ function findAmountRole(
 ): AmountRole | null {
   const { hasSeparator, hasCurrencyPrefix, hasCurrencySuffix, textBefore, textAfter } = token;
   const label = textBefore.slice(-CONTEXT_LENGTH);
-  if (hasTermsWord(label) || UNIT_PRICE_SUFFIX_PATTERN.test(textAfter)) return null;
   if (hasCurrencyPrefix) return 'total';
+  if (hasTermsWord(label) || UNIT_PRICE_SUFFIX_PATTERN.test(textAfter)) return null;
+
   if (!hasSeparator && !hasCurrencySuffix) return 'fragment';
   if (hasTotalLabel(label)) return 'total';
 
   const startsLine = !/[a-z]{4}/.test(label);
   if (startsLine && UNFINISHED_TERMS_PATTERN.test(previousLine)) return null;
   if (startsLine && followsHeading) return 'belowLabel';
-  return hasSeparator && hasCurrencySuffix ? 'unlabelled' : 'fragment';
+  if (!hasSeparator) return 'fragment';
+  return hasCurrencySuffix ? 'unlabelled' : 'bare';
 }
 
 /** Splits the folded `lines` into line items and the amounts outside them. */

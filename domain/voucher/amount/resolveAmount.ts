@@ -40,8 +40,12 @@ function findConfirmedAmount({ payload, amounts, itemSums }: AmountEvidence): nu
   if (itemizedTotal) return itemizedTotal;
 
   const codeGrosze = payload?.amountGrosze;
-  if (codeGrosze && (payload.verifiedCode || isItemSum(codeGrosze) || countPrinted(codeGrosze) > 0))
+  if (
+    codeGrosze &&
+    (payload.verifiedCode || isItemSum(codeGrosze) || countPrinted(codeGrosze) > 0)
+  ) {
     return codeGrosze;
+  }
 
   // With split columns, line totals look like the total, which is the largest of them.
   const largestGrosze = Math.max(
@@ -70,33 +74,44 @@ function isItemColumn(grosze: number, items: readonly LineItem[]): boolean {
   );
 }
 
+/** Returns the values of the best source in the text, or null when the items contradict it. */
+function listTextCandidates(evidence: AmountEvidence): number[] | null {
+  const { amounts, items, itemSums } = evidence;
+  const otherAmounts = amounts.filter(({ grosze }) => !isItemColumn(grosze, items));
+
+  for (const role of ['total', 'belowLabel'] as const) {
+    const totals = listGrosze(otherAmounts, role);
+    if (totals.some((grosze) => contradictsItems(grosze, evidence))) return null;
+    if (totals.length > 0) return totals;
+  }
+
+  const unlabelled = listGrosze(otherAmounts, 'unlabelled');
+  if (itemSums.length > 0) return [...unlabelled, ...itemSums.map(({ grosze }) => grosze)];
+  // With several items, of which one is illegible, any amount can be a line total.
+  if (items.length > 1) return [];
+  const repeated = listGrosze(amounts, 'bare').filter(
+    (grosze, index, all) => all.indexOf(grosze) < index,
+  );
+  return [...unlabelled, ...repeated].filter(
+    (grosze) => grosze !== UNIT_PRICES_GROSZE.plasticOrCan,
+  );
+}
+
 /** Returns the amount of a single source, unless another source contradicts it. */
 function findUncontestedAmount(evidence: AmountEvidence): number | undefined {
-  const { payload, amounts, items, itemSums } = evidence;
-  const listDetached = (role: PrintedAmount['role']) =>
-    listGrosze(amounts, role).filter((grosze) => !isItemColumn(grosze, items));
-  const totals = listGrosze(amounts, 'total');
-
-  const candidates = totals.length > 0 ? totals : listDetached('belowLabel');
-
-  if (candidates.length > 0) {
-    if (candidates.some((grosze) => contradictsItems(grosze, evidence))) return undefined;
-  } else if (itemSums.length > 0) {
-    candidates.push(...listDetached('unlabelled'), ...itemSums.map(({ grosze }) => grosze));
-  } else if (items.length <= 1) {
-    candidates.push(
-      ...listDetached('unlabelled').filter((grosze) => grosze !== UNIT_PRICES_GROSZE.plasticOrCan),
-    );
-  }
-  if (payload?.amountGrosze) candidates.push(payload.amountGrosze);
-  return findOnlyValue(candidates);
+  const candidates = listTextCandidates(evidence);
+  if (!candidates) return undefined;
+  const codeGrosze = evidence.payload?.amountGrosze;
+  return findOnlyValue(codeGrosze ? [...candidates, codeGrosze] : candidates);
 }
 
 /** Accepts any grosze, as on a coupon that is not for containers, when the text has one amount. */
 function findSoleAmount({ payload, amounts, items }: AmountEvidence): number | undefined {
   if (payload || items.length > 0) return undefined;
   const grosze = findOnlyValue(
-    amounts.filter(({ role }) => role !== 'fragment').map((amount) => amount.grosze),
+    amounts
+      .filter(({ role }) => role !== 'bare' && role !== 'fragment')
+      .map((amount) => amount.grosze),
   );
   return MISREAD_ZERO_PATTERN.test(String(grosze)) ? undefined : grosze;
 }

@@ -51,7 +51,7 @@ export interface DateToken {
   text: string;
   startIndex: number;
   endIndex: number;
-  hasShortYear: boolean;
+  format: DateFormat;
 }
 
 /** No day or month starts with 6 or 8, which are how a slashed zero is misread. */
@@ -80,6 +80,8 @@ function parseMatch(match: RegExpExecArray, format: DateFormat): DateToken | nul
   if (countDigits(text) < MIN_LEGIBLE_DIGIT_COUNT || !/\D/.test(repairDigits(text))) return null;
   const fields = groups.map((group) => group.replaceAll(' ', ''));
   const [day = '', month = '', year = ''] = format === 'YYYY-MM-DD' ? fields.reverse() : fields;
+  // Noise often spells a month name, so a hyphen or a whole year must support it.
+  if (format === 'DD-MMM-YYYY' && year.length < 4 && !text.includes('-')) return null;
   const monthDigits = format === 'DD-MMM-YYYY' ? parseMonthName(month) : parseMonthNumber(month);
 
   const date = `20${repairDigits(year).slice(-2)}-${monthDigits}-${repairField(day)}`;
@@ -89,7 +91,7 @@ function parseMatch(match: RegExpExecArray, format: DateFormat): DateToken | nul
     text,
     startIndex: match.index,
     endIndex: match.index + text.length,
-    hasShortYear: year.length === 2,
+    format,
   };
 }
 

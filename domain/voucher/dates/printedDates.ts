@@ -1,70 +1,21 @@
 import type { Chain } from '@/domain/voucher/chains';
+import { findLabelRole, hasAdjacentTime, hasDateLabel } from '@/domain/voucher/dates/dateLabels';
 import { findDateTokens } from '@/domain/voucher/dates/dateTokens';
 import type { DateToken } from '@/domain/voucher/dates/dateTokens';
-import { DIGIT } from '@/domain/voucher/text/digits';
-import { createPhraseMatcher } from '@/domain/voucher/text/fuzzyMatch';
 import type { CalendarDate } from '@/types/calendar';
 import { getLocalTime } from '@/utils/calendarDate';
 
-const hasIssueLabel = createPhraseMatcher([
-  'wydruku',
-  'wystawienia',
-  'wystawiono',
-  'wydania',
-  'wydano',
-]);
-const hasExpiryLabel = createPhraseMatcher([
-  'do dnia',
-  'waznosci',
-  'wazny do',
-  'wykorzystania',
-  'zrealizuj do',
-]);
+const MAX_DATE_COUNT = 12;
 const WEEKDAY_NAMES = ['niedz', 'pon', 'wt', 'sr', 'czw', 'pt', 'sob'];
-const LABEL_LENGTH = 40;
-
-const TIME = `${DIGIT}{2} ?[:.] ?${DIGIT}{2}`;
-const TIME_BEFORE_PATTERN = new RegExp(`${TIME} ?[:.] ?${DIGIT}{2}\\W{0,3}$|\\d:\\d\\d\\W{0,3}$`);
-const TIME_AFTER_PATTERN = new RegExp(`^[ ,-]{0,4}${TIME}`);
 const WEEKDAY_PATTERN = new RegExp(`\\b(${WEEKDAY_NAMES.join('|')})[., ]{1,4}$`);
-// In "ważny 30 dni od dnia" or "do wykorzystania w sklepie", a label's words introduce no date.
-const LABEL_END_PATTERN = /\d.? ?d ?[nmh]|wazny \d|\bod d(?:nia|aty)|sklep|kasie/;
-// As in "od 21.09.2026" or "regulamin z dnia 01.10.2025".
-const TERMS_DATE_PATTERN = /\b(?:od|od dnia|z dnia)\s$/;
+// As in "regulamin z dnia 01.10.2025" or "promocja od 01.12.2026 do 31.12.2026".
+const TERMS_DATE_PATTERN = /(?<!wazny )\b(?:od|od dnia|z dnia)(?: \S+ do)? $/;
+const COMPLETE_LABEL_PATTERN = /(?::|\bdo|dnia|waznosci)$/;
 
 export interface PrintedDate {
   date: CalendarDate;
   /** An `unlabelled` date is taken for the issue date. An `ambiguous` one needs a second source. */
   role: 'issue' | 'expiry' | 'unlabelled' | 'ambiguous';
-}
-
-function findLabelRole(text: string): 'issue' | 'expiry' | null {
-  const label = text.slice(-LABEL_LENGTH).split(LABEL_END_PATTERN).at(-1) ?? '';
-  if (/\bdo:? $/.test(label) || hasExpiryLabel(label)) return 'expiry';
-  return hasIssueLabel(label) ? 'issue' : null;
-}
-
-/** `linesBefore` is the text since the previous date. Its last element starts the date's own line. */
-function findContextRole(
-  linesBefore: readonly string[],
-  textAfter: string,
-): PrintedDate['role'] | null {
-  const lineStart = linesBefore.at(-1) ?? '';
-  const lineRole = findLabelRole(lineStart);
-  if (lineRole) return lineRole;
-  if (TIME_BEFORE_PATTERN.test(lineStart) || TIME_AFTER_PATTERN.test(textAfter)) return 'issue';
-  if (TERMS_DATE_PATTERN.test(lineStart)) return 'ambiguous';
-  return findLabelRole(linesBefore.filter((line) => /[a-z]{4}/.test(line)).join(' '));
-}
-
-function guessRole(
-  token: DateToken,
-  canBeExpiryDate: boolean,
-  today: CalendarDate,
-): PrintedDate['role'] {
-  // No chain prints its expiry date as DD.MM.YYYY.
-  if (!canBeExpiryDate || /^\d\d[.,]\d\d[.,]/.test(token.text)) return 'unlabelled';
-  return token.date > today ? 'expiry' : 'ambiguous';
 }
 
 function contradictsWeekday({ date }: DateToken, lineStart: string): boolean {
@@ -73,32 +24,52 @@ function contradictsWeekday({ date }: DateToken, lineStart: string): boolean {
 }
 
 /** Without a label, 10.12.26 is a time as Aldi prints it. */
-function canBeTime({ text, hasShortYear }: DateToken, lineStart: string): boolean {
-  return (
-    hasShortYear &&
-    !/[-/]/.test(text) &&
-    !lineStart.includes('data') &&
-    findLabelRole(lineStart) === null
-  );
+function canBeTime({ text, format }: DateToken, lineStart: string): boolean {
+  const hasLabel = lineStart.includes('data') || findLabelRole(lineStart) !== null;
+  return format === 'DD-MM-YY' && !/[-/]/.test(text) && !hasLabel;
 }
 
-/** Returns the dates in folded `text` with the roles that their labels and neighbours imply. */
+function findRoleOnEarlierLines(
+  textBefore: string,
+  chain: Chain | null,
+): PrintedDate['role'] | null {
+  const label = textBefore
+    .split('\n')
+    .filter((line) => /[a-z]{4}/.test(line))
+    .join(' ');
+  const role = findLabelRole(label);
+  // Where no expiry date is expected, the words more probably belong to the terms of use.
+  const isUnexpected = role === 'expiry' && chain !== null && !chain.printsExpiryDate;
+  return isUnexpected && !COMPLETE_LABEL_PATTERN.test(label) ? null : role;
+}
+
+/** For a date without a label or a time, from a chain that prints both dates. */
+function canBeExpiryDate({ format }: DateToken, text: string): boolean {
+  // No chain prints its expiry date as DD.MM.YYYY. Other coupons use that format and the ISO one.
+  return format === 'YYYY-MM-DD' ? hasDateLabel(text) : format !== 'DD.MM.YYYY';
+}
+
+/** Returns the voucher's own dates in folded `text`, with the roles that their context implies. */
 export function readPrintedDates(
   text: string,
   chain: Chain | null,
   today: CalendarDate,
 ): PrintedDate[] {
-  const hasDateLabel = hasExpiryLabel(text) || hasIssueLabel(text);
+  function guessRole(token: DateToken): PrintedDate['role'] {
+    if (!chain?.printsExpiryDate || !canBeExpiryDate(token, text)) return 'unlabelled';
+    return token.date > today ? 'expiry' : 'ambiguous';
+  }
 
-  return findDateTokens(text).flatMap((token, index, tokens) => {
-    const linesBefore = text.slice(tokens[index - 1]?.endIndex, token.startIndex).split('\n');
-    const lineStart = linesBefore.at(-1) ?? '';
-    if (canBeTime(token, lineStart) || contradictsWeekday(token, lineStart)) return [];
-    const canBeExpiryDate =
-      chain?.printsExpiryDate === true && (hasDateLabel || token.hasShortYear);
+  const tokens = findDateTokens(text).slice(0, MAX_DATE_COUNT);
+  return tokens.flatMap((token, index) => {
+    const textBefore = text.slice(tokens[index - 1]?.endIndex, token.startIndex);
+    const lineStart = textBefore.slice(textBefore.lastIndexOf('\n') + 1);
+    const isInTerms = TERMS_DATE_PATTERN.test(text.slice(0, token.startIndex));
+    if (isInTerms || canBeTime(token, lineStart) || contradictsWeekday(token, lineStart)) return [];
+
+    const hasTime = hasAdjacentTime(textBefore, text.slice(token.endIndex));
     const role =
-      findContextRole(linesBefore, text.slice(token.endIndex)) ??
-      guessRole(token, canBeExpiryDate, today);
-    return [{ date: token.date, role }];
+      findLabelRole(lineStart) ?? (hasTime ? 'issue' : findRoleOnEarlierLines(textBefore, chain));
+    return [{ date: token.date, role: role ?? guessRole(token) }];
   });
 }

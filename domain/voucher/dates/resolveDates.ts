@@ -6,14 +6,10 @@ import { readPrintedDates } from '@/domain/voucher/dates/printedDates';
 import type { PrintedDate } from '@/domain/voucher/dates/printedDates';
 import { findPrintedPeriodDays, isCustomaryPeriod } from '@/domain/voucher/dates/printedPeriod';
 import { MAX_PERIOD_DAYS } from '@/domain/voucher/depositSystem';
-import { getMisreadCost } from '@/domain/voucher/text/digits';
+import { getMisreadCost, MAX_MISREAD_COST } from '@/domain/voucher/text/digits';
 import type { CalendarDate } from '@/types/calendar';
 import type { CouponSuggestion } from '@/types/couponSuggestion';
 import { addCalendarDays, countDaysBetween } from '@/utils/calendarDate';
-
-const MAX_DATE_COUNT = 8;
-// One arbitrary digit or two similar ones.
-const MAX_MISREAD_COST = 2;
 
 type SuggestedDates = Pick<CouponSuggestion, 'issueDate' | 'expiryDate' | 'expirySource'>;
 
@@ -89,8 +85,9 @@ function reconcileDates(
       : suggestPrintedExpiry(derivedIssueDate, expiryDate);
   }
   const periodDays = countDaysBetween(issueDate, expiryDate);
-  if (periodDays > 0 && periodDays <= MAX_PERIOD_DAYS)
+  if (periodDays > 0 && periodDays <= MAX_PERIOD_DAYS) {
     return suggestPrintedExpiry(issueDate, expiryDate);
+  }
   return isIssueConfirmed ? suggestFromIssueDate(issueDate, rules) : NO_DATES;
 }
 
@@ -104,9 +101,7 @@ export function resolveDates(
   const text = lines.join('\n');
   const rules = { printedPeriodDays: findPrintedPeriodDays(text, chain), chain, today };
   const latestExpiryDate = addCalendarDays(today, MAX_PERIOD_DAYS);
-  const dates = readPrintedDates(text, chain, today)
-    .filter(({ date }) => date <= latestExpiryDate)
-    .slice(0, MAX_DATE_COUNT);
+  const dates = readPrintedDates(text, chain, today).filter(({ date }) => date <= latestExpiryDate);
   const pastDates = dates.filter(({ date }) => date <= today);
   const confirmedIssueDate = findConfirmedIssueDate(pastDates, payload);
 
@@ -120,8 +115,9 @@ export function resolveDates(
     pastDates.find(({ role }) => role === 'issue')?.date ??
     pastDates.find(({ role }) => role === 'unlabelled')?.date;
 
-  if (issueDate && expiryDate)
+  if (issueDate && expiryDate) {
     return reconcileDates(issueDate, expiryDate, confirmedIssueDate !== undefined, rules);
+  }
   if (expiryDate) return suggestPrintedExpiry(deriveIssueDate(expiryDate, rules), expiryDate);
   return issueDate ? suggestFromIssueDate(issueDate, rules) : NO_DATES;
 }
