@@ -11,9 +11,12 @@ const LINEAR_ENCODERS = { EAN13: Ean13Encoder, EAN8: Ean8Encoder, CODE128: Code1
 const FNC1_CHARACTER = '\xCF';
 // Scanners report an FNC1 inside the data as U+001D.
 const GROUP_SEPARATOR = '\x1D';
+// An unpaired surrogate has no UTF-8 form, and qrcode throws on it.
+const LONE_SURROGATE_PATTERN = /[\uD800-\uDFFF]/gu;
 
 function encodeQrCode(code: string): boolean[][] {
-  const { modules } = createQrSymbol(code, { errorCorrectionLevel: 'M' });
+  const wellFormedCode = code.replace(LONE_SURROGATE_PATTERN, '\uFFFD');
+  const { modules } = createQrSymbol(wellFormedCode, { errorCorrectionLevel: 'M' });
   return Array.from({ length: modules.size }, (_row, rowIndex) =>
     Array.from({ length: modules.size }, (_module, columnIndex) =>
       Boolean(modules.get(rowIndex, columnIndex)),

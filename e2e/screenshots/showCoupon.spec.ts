@@ -64,8 +64,11 @@ test('captures the scanner help and a redemption', async ({
   await pressButton(t('till.redeem'));
   await page.getByRole('button', { name: t('till.undoPrevious') }).waitFor();
   await saveScreenshot('till-large-digits');
+  await pressButton(t('till.nextPage'));
+  await saveScreenshot('till-confirmation');
+  await pressButton(t('till.previousPage'));
   await pressButton(t('till.redeem'));
-  await saveScreenshot('till-confirmed');
+  await saveScreenshot('till-done');
 });
 
 test('captures a coupon that was deleted while its screen was open', async ({
@@ -82,4 +85,15 @@ test('captures a coupon that was deleted while its screen was open', async ({
   await pressButton(t('common.delete'));
   await page.getByRole('heading', { name: t('couponDetail.missing.title') }).waitFor();
   await saveScreenshot('detail-missing');
+});
+
+test('saves the shared image', async ({ page, t, launchScenario, pressButton }, { project }) => {
+  await launchScenario('sample');
+  await openWalletCoupon(page, 'Biedronka');
+  await pressButton(t('couponDetail.shareCard'));
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    pressButton(t('shareCard.send')),
+  ]);
+  await download.saveAs(`output/${project.name}/share-image.png`);
 });

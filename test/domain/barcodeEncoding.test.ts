@@ -63,3 +63,9 @@ test.each(['EAN13', 'QR'])('ignores hasLeadingFnc1 for %s', (format) => {
 
   expect(encodeBarcode({ ...barcode, hasLeadingFnc1: true })).toEqual(encodeBarcode(barcode));
 });
+
+test('encodes an unpaired surrogate in a QR code as U+FFFD', async () => {
+  const rows = encodeBarcode(createBarcode({ code: '😀\uD83D', format: 'QR' }));
+
+  expect(await decodeBarcodes(rasterizeModules(rows))).toMatchObject([{ code: '😀\uFFFD' }]);
+});
