@@ -5,6 +5,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/controls/IconButton';
 import { SegmentedControl } from '@/components/ui/controls/SegmentedControl';
 import { ControlledTextField } from '@/components/ui/form/ControlledTextField';
+import { BARCODE_FORMAT_NAMES } from '@/constants/barcodeFormatNames';
 import { SPACING } from '@/constants/layout';
 import { MONOSPACE_FONT_FAMILY } from '@/constants/typography';
 import { getCodeFields, getTypedCodeValues } from '@/domain/couponForm/codeValues';
@@ -13,13 +14,12 @@ import { changeCode } from '@/domain/couponForm/formSuggestions';
 import type { CouponFieldProps } from '@/hooks/couponForm/use-coupon-form';
 import { useFormEnvironment } from '@/hooks/couponForm/use-form-environment';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
+import { BARCODE_FORMATS } from '@/types/barcode';
 
-const FORMAT_OPTIONS = [
-  { value: 'CODE128', label: 'Code 128' },
-  { value: 'EAN13', label: 'EAN-13' },
-  { value: 'EAN8', label: 'EAN-8' },
-  { value: 'QR', label: 'QR' },
-] as const;
+const FORMAT_OPTIONS = BARCODE_FORMATS.map((value) => ({
+  value,
+  label: BARCODE_FORMAT_NAMES[value],
+}));
 
 interface CodeFieldProps extends CouponFieldProps {
   /** The code that the notice at the top of the form already describes. */
