@@ -8,7 +8,7 @@ import {
 } from '@/domain/map/hours/parseOpeningHours';
 import { isNonTradingSunday, isPublicHoliday } from '@/domain/map/hours/polishCalendar';
 
-export type OpeningStatus = 'open' | 'closed' | 'unknown';
+type OpeningStatus = 'open' | 'closed' | 'unknown';
 
 interface DaySchedule {
   timeRanges: readonly TimeRange[];
