@@ -54,6 +54,7 @@ export function RowLayout({
 
 const useStyles = createStylesHook((palette) => ({
   root: {
+    gap: 2,
     padding: SPACING.md,
     paddingLeft: SPACING.lg,
     borderTopWidth: ROW_DIVIDER_WIDTH,
@@ -67,6 +68,7 @@ const useStyles = createStylesHook((palette) => ({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
+    rowGap: 2,
     marginLeft: SPACING.md,
   },
   titleText: { flexShrink: 1, fontWeight: '600' },

@@ -10,13 +10,7 @@ export const BACKUP_SCHEMA_VERSION = 1;
 const MAX_ID_LENGTH = 64;
 // The largest amount at the smallest deposit of 1 grosz.
 const MAX_CONTAINER_COUNT = MAX_AMOUNT_GROSZE;
-// With the u flag, this matches only an unpaired surrogate, which a QR code cannot encode.
-const LONE_SURROGATE_PATTERN = /[\uD800-\uDFFF]/u;
 
-const codeSchema = v.pipe(
-  v.string(),
-  v.check((code) => !LONE_SURROGATE_PATTERN.test(code)),
-);
 const idSchema = v.pipe(v.string(), v.nonEmpty(), v.maxLength(MAX_ID_LENGTH));
 // The last schema rejects the null that parseTimestamp returns for invalid text.
 const instantSchema = v.pipe(v.string(), v.transform(parseTimestamp), v.string());
@@ -33,7 +27,7 @@ export const backupVersionSchema = v.object({ schemaVersion: v.unknown() });
 export const backupCouponSchema = v.object({
   ...v.omit(couponSchema, ['notificationIds']).entries,
   id: idSchema,
-  code: v.nullish(codeSchema, null),
+  code: v.nullish(v.string(), null),
   hasLeadingFnc1: v.nullish(v.boolean(), false),
   customStore: v.nullish(v.string(), null),
   containerCount: v.nullish(containerCountSchema, null),

@@ -27,6 +27,7 @@ test('captures the settings and their sheets', async ({
   await pressButton(t('common.save'));
   await depositField.waitFor({ state: 'detached' });
   await pressButton(t('settings.rates.depositPerContainerGrosze.title'));
+  await saveScreenshot('settings-deposit');
   await depositField.fill('0');
   await pressButton(t('common.save'));
   await saveScreenshot('settings-deposit-error');
@@ -79,8 +80,10 @@ test('captures the import and a failing export', async ({
 
   const invalidText = BACKUP_TEXT.replace('2000000000015', '2000000000016');
   await chooseFile(page, () => pressButton(t('backup.import.title')), invalidText);
+  await page.getByText(t('backup.import.nothingChanged')).waitFor();
   await saveScreenshot('backup-rejected');
   await chooseFile(page, () => pressButton(t('backup.import.pickAnotherFile')), BACKUP_TEXT);
+  await page.getByText(t('backup.merge.description')).waitFor();
   await saveScreenshot('backup-preview');
   await pressButton(t('backup.replace.button'));
   await saveScreenshot('backup-result');

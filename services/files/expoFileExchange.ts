@@ -6,6 +6,8 @@ import type { FileExchange, FilePickResult } from '@/types/services/fileExchange
 
 // A shared file outlives the share sheet, because the receiving app can read it later.
 const SHARED_DIRECTORY_NAME = 'shared-files';
+// An interrupted report or import leaves its file where expo-print or expo-document-picker wrote it.
+const LIBRARY_DIRECTORY_NAMES = ['Print', 'DocumentPicker'];
 
 function prepareSharedFile(fileName: string): File {
   const directory = new Directory(Paths.cache, SHARED_DIRECTORY_NAME);
@@ -14,8 +16,10 @@ function prepareSharedFile(fileName: string): File {
 }
 
 async function deleteSharedFiles(): Promise<void> {
-  const directory = new Directory(Paths.cache, SHARED_DIRECTORY_NAME);
-  if (directory.exists) directory.delete();
+  for (const directoryName of [SHARED_DIRECTORY_NAME, ...LIBRARY_DIRECTORY_NAMES]) {
+    const directory = new Directory(Paths.cache, directoryName);
+    if (directory.exists) directory.delete();
+  }
 }
 
 async function pickTextFile(maxByteCount: number): Promise<FilePickResult> {

@@ -14,6 +14,6 @@ export interface FileExchange {
   shareFile: (sourceUri: string, options: SharedFileOptions) => Promise<void>;
   /** Opens the system file picker. A file larger than `maxByteCount` is not read. */
   pickTextFile: (maxByteCount: number) => Promise<FilePickResult>;
-  /** Deletes the app's copy of every file that the share methods have sent. */
+  /** Deletes the app's copy of every shared file, and the files of interrupted reports and imports. */
   deleteSharedFiles: () => Promise<void>;
 }

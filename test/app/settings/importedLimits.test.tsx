@@ -20,7 +20,7 @@ test.each([
   ['the widest date range', { issueDate: '1900-01-01', expiryDate: '2199-12-31' }],
   ['the longest Code 128', { code: 'a1\u001D~'.repeat(50), hasLeadingFnc1: true }],
   ['the longest QR code', { format: 'QR', code: '€'.repeat(200) }],
-  ['a surrogate pair in a QR code', { format: 'QR', code: '🎉' }],
+  ['a lone surrogate in a QR code', { format: 'QR', code: '\uD83D' }],
   ['the largest numbers', { amountGrosze: 99_999, containerCount: 99_999 }],
 ])('shows an imported coupon with %s at the till', async (_description, overrides) => {
   await importAndRelaunch([createCoupon(overrides)]);

@@ -79,6 +79,16 @@ test('keeps a code that two local coupons share when the file corrects one of th
   expect(coupons).toEqual([otherCoupon, correctedCoupon]);
 });
 
+test('adds a coupon whose id is freed by a later coupon of the file', () => {
+  const localCoupon = createCoupon({ id: 'a', code: '101', updatedAt: LATER });
+  const blockedCoupon = createCoupon({ id: 'a', code: '102', updatedAt: EARLIER });
+  const redeemedDuplicate = createRedeemedCoupon({ id: 'b', code: '101' });
+
+  const { coupons } = mergeCoupons([localCoupon], [blockedCoupon, redeemedDuplicate]);
+
+  expect(coupons).toEqual([redeemedDuplicate, blockedCoupon]);
+});
+
 test('counts added, updated and unchanged coupons', () => {
   const editedCoupon = createCoupon();
   const sameCoupons = [createCoupon(), createCoupon()];

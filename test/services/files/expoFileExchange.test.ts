@@ -97,6 +97,18 @@ describe('deleteSharedFiles', () => {
     expect([...textsByUri.keys()]).toEqual(['file:///cache/poland.pmtiles']);
   });
 
+  test.each([
+    ['report', 'file:///cache/Print'],
+    ['import', 'file:///cache/DocumentPicker'],
+  ])('deletes the file of an interrupted %s', async (_description, directoryUri) => {
+    directoryUris.add(directoryUri);
+    textsByUri.set(`${directoryUri}/5d1c`, 'coupons');
+
+    await fileExchange.deleteSharedFiles();
+
+    expect(textsByUri.size).toBe(0);
+  });
+
   test('resolves when nothing was ever shared', async () => {
     await expect(fileExchange.deleteSharedFiles()).resolves.toBeUndefined();
   });
