@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui/controls/IconButton';
 import { ScreenTitle } from '@/components/ui/text/ScreenTitle';
-import { SPACING } from '@/constants/layout';
+import { RADII, SPACING } from '@/constants/layout';
+import { createStylesHook } from '@/hooks/use-palette';
 import { useScreenInsets } from '@/hooks/use-screen-insets';
 import { useServices } from '@/hooks/use-services';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
@@ -21,6 +22,7 @@ interface MapHeaderProps {
 export function MapHeader({ hasControls, onOpenCityPicker, onPositionFound }: MapHeaderProps) {
   const { t } = useTranslation();
   const { operatingSystem } = useServices();
+  const styles = useStyles();
   const insets = useScreenInsets();
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
@@ -43,7 +45,7 @@ export function MapHeader({ hasControls, onOpenCityPicker, onPositionFound }: Ma
 
   return (
     <View style={[styles.root, { top: insets.top + SPACING.lg }]}>
-      <View style={styles.titleColumn}>
+      <View style={styles.titleBackground}>
         <ScreenTitle title={t('common.tabs.Map')} />
       </View>
       {hasControls && (
@@ -67,7 +69,7 @@ export function MapHeader({ hasControls, onOpenCityPicker, onPositionFound }: Ma
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook((palette) => ({
   root: {
     position: 'absolute',
     left: SPACING.lg,
@@ -77,5 +79,14 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     pointerEvents: 'box-none',
   },
-  titleColumn: { flex: 1, pointerEvents: 'none' },
-});
+  // Hides the map labels under the title. The margins keep the title aligned with the other tabs.
+  titleBackground: {
+    marginTop: -SPACING.xs,
+    marginLeft: -SPACING.sm,
+    marginRight: 'auto',
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADII.outlinedCard,
+    backgroundColor: palette.background,
+  },
+}));

@@ -11,13 +11,15 @@ test.beforeEach(async ({ page, launchScenario, openTab }) => {
     };
   });
   await openTab('Map');
+  // The sheet is off the screen until its first layout.
+  await expect(page.getByRole('button', { name: /^Lidl, 850/ })).toBeInViewport({ ratio: 1 });
 });
 
-test('dragging the header expands the list', async ({ page }) => {
+test('dragging the header past the top expands the list', async ({ page }) => {
   await page.getByRole('heading', { name: 'Within 5 km' }).hover();
 
   await page.mouse.down();
-  await page.mouse.move(100, 120, { steps: 10 });
+  await page.mouse.move(100, 80, { steps: 20 });
   await page.mouse.up();
 
   await expect(page.getByRole('button', { name: 'Collapse the list' })).toBeVisible();
@@ -39,4 +41,18 @@ test('a marker brings its row into view in a scrolled list', async ({ page }) =>
   await page.evaluate(() => window.pressMarker('node/4'));
 
   await expect(page.getByRole('button', { name: /^Butelkomat/ })).toBeInViewport({ ratio: 0.9 });
+});
+
+test('the last row stays in view when pressing it collapses the list', async ({
+  page,
+  pressButton,
+}) => {
+  const lastRow = page.getByRole('button', { name: /^Aldi, 4/ });
+  await pressButton('Expand the list');
+  await page.getByRole('button', { name: 'Collapse the list' }).waitFor();
+
+  await lastRow.click();
+
+  await page.getByRole('button', { name: 'Expand the list' }).waitFor();
+  await expect(lastRow).toBeInViewport({ ratio: 0.9 });
 });

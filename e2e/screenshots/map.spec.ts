@@ -1,6 +1,13 @@
-import { test } from '@/e2e/support/fixtures';
+import { test as baseTest } from '@/e2e/support/fixtures';
+import { waitForMapIdle } from '@/e2e/support/waitForMapIdle';
 
-const TILE_RENDER_TIMEOUT_MS = 2500;
+const test = baseTest.extend({
+  saveMapScreenshot: ({ page, saveScreenshot }, provideFixture) =>
+    provideFixture(async (fileName) => {
+      await waitForMapIdle(page);
+      await saveScreenshot(fileName);
+    }),
+});
 
 function configureService(page, serviceName, fields) {
   return page.evaluate(
@@ -21,27 +28,26 @@ test('captures the results and their cached states', async ({
   launchScenario,
   openTab,
   pressButton,
-  saveScreenshot,
+  saveMapScreenshot,
 }) => {
   await launchScenario('sample');
   await openTab('Map');
-  await page.waitForTimeout(TILE_RENDER_TIMEOUT_MS);
-  await saveScreenshot('map-results');
+  await saveMapScreenshot('map-results');
   await pressButton(t('map.sheet.expand'));
-  await saveScreenshot('map-expanded');
+  await saveMapScreenshot('map-expanded');
   await page.getByRole('button', { name: /^Aldi, 4/ }).click();
-  await saveScreenshot('map-selected');
+  await saveMapScreenshot('map-selected');
 
   await configureService(page, 'machineSource', { outcome: 'unreachable' });
   await setPosition(page, { lat: 50.075, lon: 19.95 });
   await pressButton(t('map.showMyLocation'));
-  await saveScreenshot('map-cached');
+  await saveMapScreenshot('map-cached');
   await setPosition(page, { lat: 52.23, lon: 21.012 });
   await pressButton(t('map.showMyLocation'));
-  await saveScreenshot('map-other-area');
+  await saveMapScreenshot('map-other-area');
   await configureService(page, 'locationSource', { positionResult: { status: 'disabled' } });
   await pressButton(t('map.showMyLocation'));
-  await saveScreenshot('map-cached-without-location');
+  await saveMapScreenshot('map-cached-without-location');
 });
 
 test('captures each state without results', async ({
@@ -50,32 +56,31 @@ test('captures each state without results', async ({
   launchScenario,
   openTab,
   pressButton,
-  saveScreenshot,
+  saveMapScreenshot,
 }) => {
   await launchScenario('empty');
   await openTab('Map');
-  await page.waitForTimeout(TILE_RENDER_TIMEOUT_MS);
-  await saveScreenshot('map-location-explanation');
+  await saveMapScreenshot('map-location-explanation');
   await configureService(page, 'locationSource', { positionResult: { status: 'disabled' } });
   await pressButton(t('map.allowLocation'));
-  await saveScreenshot('map-location-off');
+  await saveMapScreenshot('map-location-off');
   await configureService(page, 'locationSource', { positionResult: { status: 'unavailable' } });
   await pressButton(t('common.retry'));
-  await saveScreenshot('map-location-timeout');
+  await saveMapScreenshot('map-location-timeout');
 
   await setPosition(page, { lat: 49.21, lon: 22.33 });
   await configureService(page, 'machineSource', { outcome: 'timeout' });
   await pressButton(t('common.retry'));
-  await saveScreenshot('map-loading');
+  await saveMapScreenshot('map-loading');
   await page.getByText(t('map.status.unreachable.description')).waitFor();
-  await saveScreenshot('map-offline');
+  await saveMapScreenshot('map-offline');
   await configureService(page, 'machineSource', { outcome: 'success', recordCount: 0 });
   await pressButton(t('common.retry'));
-  await saveScreenshot('map-empty');
+  await saveMapScreenshot('map-empty');
   await configureService(page, 'machineSource', { outcome: 'refused' });
   await setPosition(page, { lat: 52.23, lon: 21.012 });
   await pressButton(t('map.showMyLocation'));
-  await saveScreenshot('map-refused');
+  await saveMapScreenshot('map-refused');
 });
 
 test('captures the city picker', async ({
@@ -84,20 +89,19 @@ test('captures the city picker', async ({
   launchScenario,
   openTab,
   pressButton,
-  saveScreenshot,
+  saveMapScreenshot,
 }) => {
   await launchScenario('denied');
   await openTab('Map');
-  await page.waitForTimeout(TILE_RENDER_TIMEOUT_MS);
-  await saveScreenshot('map-location-denied');
+  await saveMapScreenshot('map-location-denied');
   await pressButton(t('map.cityPicker.title'));
-  await saveScreenshot('map-city-picker');
+  await saveMapScreenshot('map-city-picker');
   await page.getByLabel(t('map.cityPicker.label')).fill('xyz');
-  await saveScreenshot('map-city-no-match');
+  await saveMapScreenshot('map-city-no-match');
   await page.getByLabel(t('map.cityPicker.label')).fill('lodz');
-  await saveScreenshot('map-city-search');
+  await saveMapScreenshot('map-city-search');
   await pressButton('Łódź, łódzkie');
-  await saveScreenshot('map-city');
+  await saveMapScreenshot('map-city');
 });
 
 test('captures 150 results with the longest text and totals', async ({
@@ -106,7 +110,7 @@ test('captures 150 results with the longest text and totals', async ({
   launchScenario,
   openTab,
   pressButton,
-  saveScreenshot,
+  saveMapScreenshot,
 }) => {
   await launchScenario('extreme');
   await page.evaluate(() => {
@@ -124,10 +128,9 @@ test('captures 150 results with the longest text and totals', async ({
     };
   });
   await openTab('Map');
-  await page.waitForTimeout(TILE_RENDER_TIMEOUT_MS);
-  await saveScreenshot('map-extreme');
+  await saveMapScreenshot('map-extreme');
   await pressButton(t('map.sheet.expand'));
-  await saveScreenshot('map-extreme-expanded');
+  await saveMapScreenshot('map-extreme-expanded');
 });
 
 test('captures a failed map view and a filter without matches', async ({

@@ -3,8 +3,8 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { SPACING } from '@/constants/layout';
 import { useScreenInsets } from '@/hooks/use-screen-insets';
 
-const TITLE_ROW_HEIGHT = 72;
-const HALF_OPEN_RATIO = 0.57;
+const TITLE_ROW_HEIGHT = 80;
+const HALF_OPEN_RATIO = 0.6;
 
 interface MapLayout {
   /** The sheet stays below the title row and above the tab bar. */

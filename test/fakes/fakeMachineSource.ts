@@ -1,10 +1,10 @@
 import { QUERY_TIMEOUT_MS } from '@/constants/machineSearch';
 import type { DeviceConditions } from '@/dev/scenarios';
+import { getOffsetPosition } from '@/domain/map/style/offsetPosition';
 import type { Coordinates } from '@/types/coordinates';
 import type { Machine } from '@/types/machine';
 import type { MachineQueryFailure, MachineSource } from '@/types/services/machineSource';
 
-const METERS_PER_DEGREE = 111_195;
 const NEAREST_DISTANCE_METERS = 850;
 const DISTANCE_RANGE_METERS = 4000;
 // Successive multiples of this angle spread points evenly around a centre.
@@ -32,14 +32,18 @@ interface FakeMachineSource extends MachineSource {
 
 /** Returns invented records within 5 km of `center`, farthest first. */
 function generateMachines(center: Coordinates, recordCount: number): Machine[] {
-  const metersPerLonDegree = METERS_PER_DEGREE * Math.cos((center.lat * Math.PI) / 180);
   return Array.from({ length: recordCount }, (_, index): Machine => {
     const distanceMeters = NEAREST_DISTANCE_METERS + (DISTANCE_RANGE_METERS * index) / recordCount;
     const bearing = 1 + index * GOLDEN_ANGLE_RADIANS;
+    const [lon, lat] = getOffsetPosition(
+      center,
+      distanceMeters * Math.sin(bearing),
+      distanceMeters * Math.cos(bearing),
+    );
     return {
       osmId: `node/${index + 1}`,
-      lat: center.lat + (distanceMeters * Math.cos(bearing)) / METERS_PER_DEGREE,
-      lon: center.lon + (distanceMeters * Math.sin(bearing)) / metersPerLonDegree,
+      lat,
+      lon,
       kind: 'store',
       name: null,
       brand: null,

@@ -5,7 +5,7 @@ import {
 } from '@gorhom/bottom-sheet';
 import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { KindFilter } from '@/components/map/list/KindFilter';
@@ -15,18 +15,19 @@ import { NoticeBox } from '@/components/ui/feedback/NoticeBox';
 import { SPACING } from '@/constants/layout';
 import { useCurrentMinute } from '@/hooks/map/use-current-minute';
 import type { MachineResults } from '@/hooks/map/use-machine-results';
-import { createStylesHook } from '@/hooks/use-palette';
 import type { Machine } from '@/types/machine';
 
 interface MachineListProps {
   ref: Ref<BottomSheetFlatListMethods>;
   results: MachineResults;
   onRowPress: (machine: Machine) => void;
+  onLayout: () => void;
+  onScrollBeginDrag: () => void;
+  onScrollToIndexFailed: () => void;
 }
 
-export function MachineList({ ref, results, onRowPress }: MachineListProps) {
+export function MachineList({ results, onRowPress, ...listProps }: MachineListProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const now = useCurrentMinute();
   const { rows, selectedOsmId, isConfirmedOnly, changeFilter } = results;
 
@@ -40,7 +41,7 @@ export function MachineList({ ref, results, onRowPress }: MachineListProps) {
   return (
     <Animated.View style={[styles.root, viewportStyle]}>
       <BottomSheetFlatList
-        ref={ref}
+        {...listProps}
         data={rows}
         keyExtractor={(machine: Machine) => machine.osmId}
         renderItem={({ item }: { item: Machine }) => (
@@ -65,7 +66,7 @@ export function MachineList({ ref, results, onRowPress }: MachineListProps) {
   );
 }
 
-const useStyles = createStylesHook((palette) => ({
-  root: { flex: 1, backgroundColor: palette.sheet },
+const styles = StyleSheet.create({
+  root: { flex: 1 },
   listHeader: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
-}));
+});

@@ -1,5 +1,7 @@
 import BottomSheet, { type BottomSheetFlatListMethods } from '@gorhom/bottom-sheet';
 import { useImperativeHandle, useRef, useState, type Ref } from 'react';
+import { View } from 'react-native';
+import { Easing } from 'react-native-reanimated';
 
 import { MachineList } from '@/components/map/list/MachineList';
 import {
@@ -9,12 +11,16 @@ import {
 import { useBackPress } from '@/hooks/map/use-back-press';
 import type { MachineResults } from '@/hooks/map/use-machine-results';
 import { useMapLayout } from '@/hooks/map/use-map-layout';
+import { createStylesHook } from '@/hooks/use-palette';
 import type { Machine } from '@/types/machine';
 
 // The height of MachineSheetHandle, which the font scale does not change.
 const COLLAPSED_HEIGHT = 77;
 const HALF_OPEN_INDEX = 1;
 const EXPANDED_INDEX = 2;
+
+// onChange fires when the animation ends, and the default spring takes long to settle.
+const SNAP_ANIMATION = { duration: 250, easing: Easing.out(Easing.cubic) };
 
 export interface MachineSheetMethods {
   revealListHeader: () => void;
@@ -27,15 +33,26 @@ interface MachineSheetProps {
   onRowPress: (machine: Machine) => void;
 }
 
+function SheetBackground() {
+  const styles = useStyles();
+  return <View style={styles.background} />;
+}
+
 /** The header drags the sheet. The list scrolls at any position, so the map can stay in view. */
 export function MachineSheet({ ref, results, onRowPress }: MachineSheetProps) {
   const { sheetInsets, halfOpenHeight } = useMapLayout();
   const sheetRef = useRef<BottomSheet>(null);
   const listRef = useRef<BottomSheetFlatListMethods>(null);
-  const pendingRowRef = useRef<Machine | null>(null);
+  // A row pressed in the expanded list stays in view while the sheet shrinks.
+  const anchorRowRef = useRef<Machine | null>(null);
   const [isExpanded, setIsExpanded] = useState(false);
 
+  function clearAnchorRow() {
+    anchorRowRef.current = null;
+  }
+
   function snapToHalfOpen() {
+    clearAnchorRow();
     sheetRef.current?.snapToIndex(HALF_OPEN_INDEX);
   }
 
@@ -45,15 +62,13 @@ export function MachineSheet({ ref, results, onRowPress }: MachineSheetProps) {
 
   function handleRowPress(machine: Machine) {
     onRowPress(machine);
-    // The list can scroll one of its last rows to the top only after the sheet has shrunk.
-    if (isExpanded) pendingRowRef.current = machine;
     snapToHalfOpen();
+    if (isExpanded) anchorRowRef.current = machine;
   }
 
-  function handleSnap(snapIndex: number) {
-    setIsExpanded(snapIndex === EXPANDED_INDEX);
-    if (pendingRowRef.current) listRef.current?.scrollToItem({ item: pendingRowRef.current });
-    pendingRowRef.current = null;
+  function scrollToAnchorRow() {
+    const item = anchorRowRef.current;
+    if (item) listRef.current?.scrollToItem({ item, animated: false });
   }
 
   useBackPress(isExpanded, snapToHalfOpen);
@@ -77,18 +92,37 @@ export function MachineSheet({ ref, results, onRowPress }: MachineSheetProps) {
         topInset={sheetInsets.top}
         bottomInset={sheetInsets.bottom}
         animateOnMount={false}
+        animationConfigs={SNAP_ANIMATION}
         enableContentPanningGesture={false}
         enableDynamicSizing={false}
-        enableOverDrag={false}
         accessible={false}
         accessibilityLabel={null}
         accessibilityRole={null}
-        backgroundComponent={null}
+        backgroundComponent={SheetBackground}
         handleComponent={MachineSheetHandle}
-        onChange={handleSnap}
+        onChange={(snapIndex) => setIsExpanded(snapIndex === EXPANDED_INDEX)}
       >
-        <MachineList ref={listRef} results={results} onRowPress={handleRowPress} />
+        <MachineList
+          ref={listRef}
+          results={results}
+          onRowPress={handleRowPress}
+          onLayout={scrollToAnchorRow}
+          onScrollBeginDrag={clearAnchorRow}
+          onScrollToIndexFailed={clearAnchorRow}
+        />
       </BottomSheet>
     </SheetExpansionContext>
   );
 }
+
+const useStyles = createStylesHook((palette) => ({
+  // The handle draws the top edge. Overlapping it by 1 dp leaves no seam.
+  background: {
+    position: 'absolute',
+    top: COLLAPSED_HEIGHT - 1,
+    bottom: 0,
+    left: 0,
+    right: 0,
+    backgroundColor: palette.sheet,
+  },
+}));
