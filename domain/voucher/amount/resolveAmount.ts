@@ -86,12 +86,11 @@ function listTextCandidates(evidence: AmountEvidence): number[] | null {
   }
 
   const unlabelled = listGrosze(otherAmounts, 'unlabelled');
-  if (itemSums.length > 0) return [...unlabelled, ...itemSums.map(({ grosze }) => grosze)];
+  const bare = listGrosze(otherAmounts, 'bare');
+  if (itemSums.length > 0) return [...unlabelled, ...bare, ...itemSums.map(({ grosze }) => grosze)];
   // With several items, of which one is illegible, any amount can be a line total.
   if (items.length > 1) return [];
-  const repeated = listGrosze(amounts, 'bare').filter(
-    (grosze, index, all) => all.indexOf(grosze) < index,
-  );
+  const repeated = bare.filter((grosze, index) => bare.indexOf(grosze) < index);
   return [...unlabelled, ...repeated].filter(
     (grosze) => grosze !== UNIT_PRICES_GROSZE.plasticOrCan,
   );

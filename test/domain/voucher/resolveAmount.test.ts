@@ -49,6 +49,7 @@ test.each([
   ['a date and a time', 'SUMA|10.10.40 04.10.2026'],
   ['an amount above the limit', 'Suma: 1234,50 zł'],
   ['an item with an unknown price', '3x Butelka PET 0.15'],
+  ['an amount that no legible item explains', '9x Puszka|11.50'],
   ['a zero total', 'Suma: 0,00 zł'],
   ['two amounts without labels', '3,50 zł|5,00 zł'],
   ['printed digits that contradict the total', `PLN 3.50|${LIDL_CODE}`],
