@@ -4,7 +4,7 @@ import { isExists } from 'date-fns/isExists';
 
 import type { CalendarDate } from '@/types/calendar';
 
-const CALENDAR_DATE_PATTERN = /^(19|20|21)\d{2}-\d{2}-\d{2}$/;
+const CALENDAR_DATE_PATTERN = /^(?:19|20|21)\d\d-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])$/;
 
 function splitCalendarDate(date: CalendarDate): { year: number; monthIndex: number; day: number } {
   return {
@@ -38,6 +38,9 @@ export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate)
 
 /** True when `text` has the form `YYYY-MM-DD` and names a day of the years 1900 to 2199. */
 export function isCalendarDate(text: string): boolean {
+  if (!CALENDAR_DATE_PATTERN.test(text)) return false;
+  // Every month has these days, so most dates need no slow Date construction.
+  if (text.slice(8) <= '28') return true;
   const { year, monthIndex, day } = splitCalendarDate(text);
-  return CALENDAR_DATE_PATTERN.test(text) && isExists(year, monthIndex, day);
+  return isExists(year, monthIndex, day);
 }

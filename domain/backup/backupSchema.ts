@@ -31,6 +31,8 @@ export const backupCouponSchema = v.object({
   hasLeadingFnc1: v.nullish(v.boolean(), false),
   customStore: v.nullish(v.string(), null),
   containerCount: v.nullish(containerCountSchema, null),
+  issueDate: v.string(),
+  expiryDate: v.string(),
   notes: v.nullish(v.string(), ''),
   redeemedAt: v.nullish(instantSchema, null),
   createdAt: instantSchema,

@@ -1,5 +1,6 @@
 import { getDuplicateKey } from '@/domain/coupon/couponIdentity';
 import type { ImportCounts } from '@/types/backup';
+import type { Timestamp } from '@/types/calendar';
 import type { Coupon } from '@/types/coupon';
 
 interface CouponIndex {
@@ -33,11 +34,13 @@ function findOutdatedIds(
   localCoupons: readonly Coupon[],
   importedCoupons: readonly Coupon[],
 ): Set<string> {
-  const importedById = new Map(importedCoupons.map((coupon) => [coupon.id, coupon]));
+  const localUpdateTimes = new Map<string, Timestamp>();
+  for (const { id, updatedAt } of localCoupons) localUpdateTimes.set(id, updatedAt);
+
   const outdatedIds = new Set<string>();
-  for (const { id, updatedAt } of localCoupons) {
-    const importedCoupon = importedById.get(id);
-    if (importedCoupon && importedCoupon.updatedAt > updatedAt) outdatedIds.add(id);
+  for (const { id, updatedAt } of importedCoupons) {
+    const localUpdateTime = localUpdateTimes.get(id);
+    if (localUpdateTime !== undefined && updatedAt > localUpdateTime) outdatedIds.add(id);
   }
   return outdatedIds;
 }

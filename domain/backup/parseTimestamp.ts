@@ -1,8 +1,7 @@
 import type { Timestamp } from '@/types/calendar';
 import { isCalendarDate } from '@/utils/calendarDate';
 
-// The years of isCalendarDate. Near year 0 or 9999, an offset leaves the four-digit stored form.
-const DATE = String.raw`(?:19|20|21)\d\d-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])`;
+const DATE = String.raw`\d{4}-\d\d-\d\d`;
 const HOUR = String.raw`(?:[01]\d|2[0-3])`;
 const TIME = String.raw`${HOUR}:[0-5]\d:[0-5]\d`;
 
@@ -11,14 +10,13 @@ const ISO_TIMESTAMP_PATTERN = new RegExp(
   String.raw`^(${DATE})[T ](${TIME})(?:\.(\d+))?(?:Z|([+-]${HOUR})(?::?([0-5]\d))?)$`,
 );
 
-/** Skips the slower calendar check for the days that every month has. */
-function hasExistingDay(timestampText: string): boolean {
-  return timestampText.slice(8, 10) <= '28' || isCalendarDate(timestampText.slice(0, 10));
+function startsWithCalendarDate(timestampText: string): boolean {
+  return isCalendarDate(timestampText.slice(0, 10));
 }
 
 /** Converts an ISO 8601 timestamp with a time zone to the stored UTC form, or returns null. */
 export function parseTimestamp(text: string): Timestamp | null {
-  if (!hasExistingDay(text)) return null;
+  if (!startsWithCalendarDate(text)) return null;
   if (STORED_TIMESTAMP_PATTERN.test(text)) return text;
 
   const match = ISO_TIMESTAMP_PATTERN.exec(text);
@@ -28,5 +26,6 @@ export function parseTimestamp(text: string): Timestamp | null {
   const milliseconds = fractionDigits.padEnd(3, '0').slice(0, 3);
   const instant = new Date(`${date}T${time}.${milliseconds}${offsetHours}:${offsetMinutes}`);
   const timestamp = instant.toISOString();
-  return STORED_TIMESTAMP_PATTERN.test(timestamp) ? timestamp : null;
+  // The offset can move the instant out of the supported years.
+  return startsWithCalendarDate(timestamp) ? timestamp : null;
 }

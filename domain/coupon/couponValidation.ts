@@ -22,7 +22,7 @@ export type CouponErrorReason =
   | 'eanCheckDigit'
   | 'code128Characters';
 
-export interface CouponError {
+interface CouponError {
   field: 'customStore' | 'amountGrosze' | 'issueDate' | 'expiryDate' | 'code' | 'notes';
   reason: CouponErrorReason;
 }

@@ -7,7 +7,7 @@ import type { Settings } from '@/types/settings';
 import { groupItems } from '@/utils/groupItems';
 
 /** Android's limit. iOS keeps 64 and silently drops the others. */
-export const MAX_PENDING_REMINDER_COUNT = 50;
+const MAX_PENDING_REMINDER_COUNT = 50;
 
 export interface PlannedReminder {
   triggerTime: Date;

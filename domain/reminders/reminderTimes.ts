@@ -6,7 +6,7 @@ import { getLocalTime } from '@/utils/calendarDate';
 
 const DAYS_BEFORE_EXPIRY = [7, 2, 1];
 
-export interface ReminderTime {
+interface ReminderTime {
   daysBeforeExpiry: number;
   triggerTime: Date;
 }

@@ -1,7 +1,7 @@
 export const validation = {
   amountOutOfRange: 'The amount must be from 0.01 to 999.99 zł',
   customStoreLength: 'The store name must have 1 to 40 characters',
-  dateInvalid: 'This date doesn’t exist',
+  dateInvalid: 'The date must be a real day, such as 2027-01-31',
   expiryBeforeIssue: 'The expiry date can’t be before the issue date',
   notesTooLong: 'A note can have up to 500 characters',
   codeLength: 'The code must have 1 to 200 characters',

@@ -25,9 +25,14 @@ type CouponUpdater = (coupon: Coupon) => Coupon;
 
 /** Returns the same array when no coupon changes, so that nothing is saved or rendered. */
 function updateEachCoupon(coupons: Coupons, updateCoupon: CouponUpdater): Coupons {
-  const updatedCoupons = coupons.map(updateCoupon);
-  const hasChanged = updatedCoupons.some((coupon, index) => coupon !== coupons[index]);
-  return hasChanged ? updatedCoupons : coupons;
+  let updatedCoupons: Coupon[] | undefined;
+  coupons.forEach((coupon, index) => {
+    const updatedCoupon = updateCoupon(coupon);
+    if (updatedCoupon === coupon) return;
+    updatedCoupons ??= [...coupons];
+    updatedCoupons[index] = updatedCoupon;
+  });
+  return updatedCoupons ?? coupons;
 }
 
 function updateCouponById(coupons: Coupons, id: string, updateCoupon: CouponUpdater): Coupons {

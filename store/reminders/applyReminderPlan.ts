@@ -1,4 +1,4 @@
-import { buildReminder } from '@/domain/reminders/reminderContent';
+import type { ReminderBuilder } from '@/domain/reminders/reminderContent';
 import { planReminders } from '@/domain/reminders/reminderPlan';
 import { setNotificationIds } from '@/store/coupons/couponActions';
 import { refreshReminderPermissions } from '@/store/reminders/permissionThunks';
@@ -25,7 +25,11 @@ async function scheduleReminders(notifier: Notifier, reminders: PendingReminder[
   if (failure) throw failure.reason;
 }
 
-async function updatePendingReminders(notifier: Notifier, state: RootState): Promise<void> {
+async function updatePendingReminders(
+  notifier: Notifier,
+  state: RootState,
+  buildReminder: ReminderBuilder,
+): Promise<void> {
   const pendingReminders = await notifier.getPendingReminders();
   const pendingRemindersById = new Map(pendingReminders.map((reminder) => [reminder.id, reminder]));
   const { upcomingReminders, overdueReminders } = planReminders(
@@ -56,11 +60,11 @@ async function updatePendingReminders(notifier: Notifier, state: RootState): Pro
   );
 }
 
-export function applyReminderPlan(): AppThunk<Promise<void>> {
+export function applyReminderPlan(buildReminder: ReminderBuilder): AppThunk<Promise<void>> {
   return async (dispatch, getState, { notifier }) => {
     try {
       await dispatch(refreshReminderPermissions());
-      await updatePendingReminders(notifier, getState());
+      await updatePendingReminders(notifier, getState(), buildReminder);
       dispatch(setNotificationIds(await notifier.getPendingReminders()));
       dispatch(reportSchedulingSuccess());
     } catch {

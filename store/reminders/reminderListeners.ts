@@ -1,5 +1,6 @@
 import { isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
 
+import { createReminderBuilder } from '@/domain/reminders/reminderContent';
 import { applyBackup, resumeApp } from '@/store/actions';
 import { addCoupon, setNotificationIds } from '@/store/coupons/couponActions';
 import { applyReminderPlan } from '@/store/reminders/applyReminderPlan';
@@ -24,7 +25,11 @@ function isPlanOutdated(
 }
 
 export function registerReminderListeners(startListening: StartListening): void {
-  startListening({ predicate: isPlanOutdated, effect: createSerializedEffect(applyReminderPlan) });
+  const buildReminder = createReminderBuilder();
+  startListening({
+    predicate: isPlanOutdated,
+    effect: createSerializedEffect(() => applyReminderPlan(buildReminder)),
+  });
 
   // Asks once per launch. The system shows no prompt when the user has already decided.
   startListening({

@@ -57,7 +57,7 @@ test.each([
   [{ containerCount: -1 }, 'containerCount', 'malformed'],
   [{ containerCount: 1.5 }, 'containerCount', 'malformed'],
   [{ containerCount: 100_000 }, 'containerCount', 'malformed'],
-  [{ issueDate: '09.01.2027' }, 'issueDate', 'malformed'],
+  [{ issueDate: '09.01.2027' }, 'issueDate', 'dateInvalid'],
   [{ issueDate: '1899-12-31' }, 'issueDate', 'dateInvalid'],
   [{ expiryDate: '2027-02-30' }, 'expiryDate', 'dateInvalid'],
   [{ expiryDate: '9999-12-31' }, 'expiryDate', 'dateInvalid'],

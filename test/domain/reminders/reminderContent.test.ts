@@ -1,6 +1,7 @@
-import { buildReminder } from '@/domain/reminders/reminderContent';
+import { createReminderBuilder } from '@/domain/reminders/reminderContent';
 import { createCoupon } from '@/test/support/createCoupon';
 
+const buildReminder = createReminderBuilder();
 const triggerTime = new Date(2027, 0, 12, 18);
 
 function buildPolishReminder(...couponOverrides) {
