@@ -54,7 +54,7 @@ module.exports = {
     {
       ...nativeConfig,
       displayName: 'ios',
-      preset: 'jest-expo',
+      preset: 'jest-expo/ios',
       testMatch: ['<rootDir>/test/**/*.test.tsx', '!**/*.android.test.tsx'],
     },
     {

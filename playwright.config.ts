@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { CHROMIUM_LAUNCH_OPTIONS } from '@/scripts/chromium';
+import { CHROMIUM_LAUNCH_OPTIONS } from './scripts/chromium';
 
 const BASE_URL = 'http://localhost:8081';
 

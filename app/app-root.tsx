@@ -5,8 +5,8 @@ import { Provider as StoreProvider } from 'react-redux';
 
 import { LaunchGate } from '@/app/navigation/launch-gate';
 import { AppearanceProvider } from '@/components/root/AppearanceProvider';
+import { ToastProvider } from '@/hooks/ui/use-toasts';
 import { ServicesContext } from '@/hooks/use-services';
-import { ToastProvider } from '@/hooks/use-toasts';
 import { createAppStore } from '@/store/createAppStore';
 import type { Services } from '@/types/services/services';
 

@@ -1,3 +1,4 @@
+import { MissingCouponScreen } from '@/components/couponDetail/MissingCouponScreen';
 import { CouponEditor } from '@/components/couponForm/CouponEditor';
 import { convertCouponToValues } from '@/domain/couponForm/formValues';
 import { useFormEnvironment } from '@/hooks/couponForm/use-form-environment';
@@ -9,7 +10,7 @@ export function EditCouponScreen({ route }: StackRouteProps<'EditCoupon'>) {
   const { couponId, scannedBarcode } = route.params;
   const environment = useFormEnvironment();
   const coupon = useAppSelector((state) => selectCouponById(state, couponId));
-  if (!coupon) return null;
+  if (!coupon) return <MissingCouponScreen />;
 
   return (
     <CouponEditor

@@ -13,8 +13,8 @@ import type { StackRouteProps } from '@/types/navigation';
 
 export function ShareCardScreen({ route }: StackRouteProps<'ShareCard'>) {
   const { t } = useTranslation();
-  const { cardRef, isSharing, shareCard } = useCardSharing();
   const coupon = useAppSelector((state) => selectCouponById(state, route.params.couponId));
+  const { cardRef, isSharing, shareCard } = useCardSharing(coupon);
   if (!coupon) return <MissingCouponScreen />;
 
   return (
@@ -25,7 +25,7 @@ export function ShareCardScreen({ route }: StackRouteProps<'ShareCard'>) {
           icon="ios-share"
           label={t('shareCard.send')}
           isBusy={isSharing}
-          onPress={() => void shareCard(coupon)}
+          onPress={shareCard}
         />
       }
     >

@@ -3,7 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 
 import { MissingCouponScreen } from '@/components/couponDetail/MissingCouponScreen';
 import { TillView } from '@/components/till/TillView';
-import { ColorSchemeContext } from '@/hooks/use-palette';
+import { ColorSchemeContext } from '@/hooks/ui/use-palette';
 import { useAppSelector } from '@/hooks/use-store';
 import { selectCouponById } from '@/store/coupons/couponSelectors';
 import type { StackRouteProps } from '@/types/navigation';

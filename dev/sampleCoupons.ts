@@ -45,7 +45,7 @@ const RECENT_COUPONS: SampleCouponOptions[] = [
     amountGrosze: 800,
     ageInDays: 1,
     validityDays: 120,
-    code: '9841000000000179940960000801',
+    code: '9841000000000179940960000805',
   },
   { networkId: 'aldi', amountGrosze: 200, ageInDays: 36, code: '20000028', format: 'EAN8' },
 ];

@@ -10,7 +10,7 @@ import { computeCheckDigit } from '@/utils/checkDigit';
 // Every code in this file is synthetic.
 
 /** A voucher of 10.00 zł, issued at the current second. */
-export function createBiedronkaBarcode(): Barcode {
+function createBiedronkaBarcode(): Barcode {
   const digits = `9841000000000${getUnixTime(new Date())}0100`;
   return { code: digits + computeCheckDigit(digits), format: 'CODE128', hasLeadingFnc1: false };
 }

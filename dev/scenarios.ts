@@ -9,7 +9,7 @@ export interface DeviceConditions {
   isOffline: boolean;
 }
 
-export interface Scenario extends DeviceConditions {
+interface Scenario extends DeviceConditions {
   createCoupons: () => Coupon[];
   storageFault?: 'unreadable' | 'full';
 }

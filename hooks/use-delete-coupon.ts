@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { getStoreName } from '@/domain/coupon/couponIdentity';
+import { useShowToast } from '@/hooks/ui/use-toasts';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useAppDispatch } from '@/hooks/use-store';
-import { useShowToast } from '@/hooks/use-toasts';
 import { requestDelete, undoDelete } from '@/store/coupons/couponActions';
 import type { Coupon } from '@/types/coupon';
 

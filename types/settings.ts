@@ -2,8 +2,8 @@ import * as v from 'valibot';
 
 import { coordinatesSchema } from '@/types/coordinates';
 
-export const MAX_DEPOSIT_PER_CONTAINER_GROSZE = 1000;
-export const MAX_CO2_PER_CONTAINER_GRAMS = 10_000;
+const MAX_DEPOSIT_PER_CONTAINER_GROSZE = 1000;
+const MAX_CO2_PER_CONTAINER_GRAMS = 10_000;
 
 function createIntegerSchema(minimum: number, maximum: number) {
   return v.pipe(v.number(), v.integer(), v.minValue(minimum), v.maxValue(maximum));

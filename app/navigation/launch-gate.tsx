@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 
 import { StackNavigator } from '@/app/navigation/stack-navigator';
 import { ErrorBoundary } from '@/components/root/ErrorBoundary';
-import { useAppLifecycle } from '@/hooks/use-app-lifecycle';
+import { useAppLifecycle } from '@/hooks/root/use-app-lifecycle';
 import { useServices } from '@/hooks/use-services';
 import { useAppSelector } from '@/hooks/use-store';
 

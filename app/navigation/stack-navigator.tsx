@@ -12,7 +12,7 @@ import { RecoveryScreen } from '@/app/recovery';
 import { ScanScreen } from '@/app/scan';
 import { ShareCardScreen } from '@/app/share-card';
 import { TillScreen } from '@/app/till';
-import { usePalette } from '@/hooks/use-palette';
+import { usePalette } from '@/hooks/ui/use-palette';
 import type { StackParamList } from '@/types/navigation';
 
 const { Navigator, Screen, Group } = createNativeStackNavigator<StackParamList>();

@@ -6,7 +6,7 @@ import { StatsScreen } from '@/app/tabs/stats';
 import { WalletScreen } from '@/app/tabs/wallet';
 import { BadgeCelebration } from '@/components/badges/BadgeCelebration';
 import { FloatingTabBar } from '@/components/navigation/FloatingTabBar';
-import { useReminderPresses } from '@/hooks/use-reminder-presses';
+import { useReminderPresses } from '@/hooks/root/use-reminder-presses';
 import type { TabParamList } from '@/types/navigation';
 
 const { Navigator, Screen } = createBottomTabNavigator<TabParamList>();

@@ -13,7 +13,7 @@ import { useMachineResults } from '@/hooks/map/use-machine-results';
 import { useMapCamera } from '@/hooks/map/use-map-camera';
 import { useMapLayout } from '@/hooks/map/use-map-layout';
 import { useMapLifecycle } from '@/hooks/map/use-map-lifecycle';
-import { createStylesHook } from '@/hooks/use-palette';
+import { createStylesHook } from '@/hooks/ui/use-palette';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { chooseCity } from '@/store/machines/locationThunks';
 import { selectAreaCenter, selectMapStatus } from '@/store/machines/resultSelectors';

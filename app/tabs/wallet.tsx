@@ -4,11 +4,11 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
+import { ReminderPermissionNotice } from '@/components/coupon/ReminderPermissionNotice';
 import { SegmentedControl } from '@/components/ui/controls/SegmentedControl';
 import { TAB_CONTENT_STYLE, TabScreen } from '@/components/ui/layout/TabScreen';
 import { ScreenTitle } from '@/components/ui/text/ScreenTitle';
 import { CouponRow } from '@/components/wallet/CouponRow';
-import { ReminderPermissionNotice } from '@/components/coupon/ReminderPermissionNotice';
 import { WalletEmptyState } from '@/components/wallet/WalletEmptyState';
 import { WalletTotal } from '@/components/wallet/WalletTotal';
 import { SPACING } from '@/constants/layout';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionRow } from '@/components/settings/ActionRow';
 import { NoticeBox } from '@/components/ui/feedback/NoticeBox';
 import { ModalSheet } from '@/components/ui/sheets/ModalSheet';
-import { useExclusiveTask } from '@/hooks/settings/use-exclusive-task';
+import { useExclusiveTask } from '@/hooks/use-exclusive-task';
 import { useAppDispatch } from '@/hooks/use-store';
 import { exportBackup } from '@/store/backup/exportThunks';
 

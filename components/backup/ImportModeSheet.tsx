@@ -7,7 +7,7 @@ import { ActionButton } from '@/components/ui/controls/ActionButton';
 import { ModalSheet } from '@/components/ui/sheets/ModalSheet';
 import { AppText } from '@/components/ui/text/AppText';
 import { SPACING } from '@/constants/layout';
-import { createStylesHook } from '@/hooks/use-palette';
+import { createStylesHook } from '@/hooks/ui/use-palette';
 import { useAppSelector } from '@/hooks/use-store';
 import { selectVisibleCoupons } from '@/store/coupons/couponSelectors';
 import type { Backup, ImportMode } from '@/types/backup';

@@ -7,7 +7,7 @@ import { CardFrame } from '@/components/ui/layout/CardFrame';
 import { ModalSheet } from '@/components/ui/sheets/ModalSheet';
 import { KeyValueRow } from '@/components/ui/text/KeyValueRow';
 import { SPACING } from '@/constants/layout';
-import { useAnnouncement } from '@/hooks/use-announcement';
+import { useAnnouncement } from '@/hooks/ui/use-announcement';
 import { useFormatters } from '@/hooks/use-formatters';
 import type { ImportCounts } from '@/types/backup';
 

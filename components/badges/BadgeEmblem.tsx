@@ -1,6 +1,6 @@
 import type { IconName } from '@/components/ui/graphics/AppIcon';
 import { CapMark } from '@/components/ui/graphics/CapMark';
-import { usePalette } from '@/hooks/use-palette';
+import { usePalette } from '@/hooks/ui/use-palette';
 import type { BadgeId } from '@/types/badge';
 
 const BADGE_ICONS: Record<BadgeId, IconName> = {

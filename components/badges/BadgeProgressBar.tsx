@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { RADII } from '@/constants/layout';
 import type { LockedBadge } from '@/domain/badges/badgeProgress';
 import { BADGE_RULES } from '@/domain/badges/badgeRules';
-import { createStylesHook } from '@/hooks/use-palette';
+import { createStylesHook } from '@/hooks/ui/use-palette';
 
 interface BadgeProgressBarProps {
   badge: LockedBadge;

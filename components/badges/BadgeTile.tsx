@@ -9,7 +9,7 @@ import { AppText } from '@/components/ui/text/AppText';
 import { SPACING } from '@/constants/layout';
 import { describeBadgeState, getBadgeCaption } from '@/domain/badges/badgeCaption';
 import type { BadgeState } from '@/domain/badges/badgeProgress';
-import { createStylesHook } from '@/hooks/use-palette';
+import { createStylesHook } from '@/hooks/ui/use-palette';
 import { useAppSelector } from '@/hooks/use-store';
 import { selectLanguage } from '@/store/selectors';
 

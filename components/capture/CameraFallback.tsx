@@ -5,8 +5,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { CapturePrompt } from '@/components/capture/CapturePrompt';
 import { ActionButton } from '@/components/ui/controls/ActionButton';
 import { SPACING } from '@/constants/layout';
-import { useAnnouncement } from '@/hooks/use-announcement';
-import { useScreenInsets } from '@/hooks/use-screen-insets';
+import { useAnnouncement } from '@/hooks/ui/use-announcement';
+import { useScreenInsets } from '@/hooks/ui/use-screen-insets';
 import { useServices } from '@/hooks/use-services';
 
 interface CameraFallbackProps {

@@ -12,8 +12,8 @@ import { CONTROL_HEIGHT, MIN_TOUCH_SIZE, SPACING } from '@/constants/layout';
 import { PALETTES } from '@/constants/palettes';
 import { MAX_COMPACT_FONT_SCALE } from '@/constants/typography';
 import { useCameraPermission } from '@/hooks/capture/use-camera-permission';
-import { ColorSchemeContext } from '@/hooks/use-palette';
-import { useScreenInsets } from '@/hooks/use-screen-insets';
+import { ColorSchemeContext } from '@/hooks/ui/use-palette';
+import { useScreenInsets } from '@/hooks/ui/use-screen-insets';
 import type { CameraPreviewProps } from '@/types/services/camera';
 
 interface CameraScreenProps {

@@ -1,12 +1,12 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler } from 'react-native';
 
 import { CameraScreen } from '@/components/capture/CameraScreen';
 import { ShutterButton } from '@/components/capture/ShutterButton';
 import { Viewfinder } from '@/components/capture/Viewfinder';
 import { ActionButton } from '@/components/ui/controls/ActionButton';
+import { useBackPress } from '@/hooks/ui/use-back-press';
 import { useServices } from '@/hooks/use-services';
 import type { PhotoViewHandle } from '@/types/services/camera';
 
@@ -22,15 +22,7 @@ export function PhotoCamera({ onShutterPress, onPickPress, onClose }: PhotoCamer
   const photoViewRef = useRef<PhotoViewHandle>(null);
   const [isCameraReady, setIsCameraReady] = useState(false);
 
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        onClose();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [onClose]),
-  );
+  useBackPress(onClose, useIsFocused());
 
   function releaseShutter() {
     if (photoViewRef.current) onShutterPress(photoViewRef.current.takePhoto);

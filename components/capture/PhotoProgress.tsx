@@ -4,8 +4,8 @@ import { ActivityIndicator, Image, useWindowDimensions, View } from 'react-nativ
 import { CardFrame } from '@/components/ui/layout/CardFrame';
 import { AppText } from '@/components/ui/text/AppText';
 import { SPACING } from '@/constants/layout';
-import { useAnnouncement } from '@/hooks/use-announcement';
-import { createStylesHook, usePalette } from '@/hooks/use-palette';
+import { useAnnouncement } from '@/hooks/ui/use-announcement';
+import { createStylesHook, usePalette } from '@/hooks/ui/use-palette';
 
 const PREVIEW_HEIGHT_RATIO = 0.48;
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CapturePrompt } from '@/components/capture/CapturePrompt';
 import { ActionButton } from '@/components/ui/controls/ActionButton';
-import { useAnnouncement } from '@/hooks/use-announcement';
+import { useAnnouncement } from '@/hooks/ui/use-announcement';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
 
 interface PhotoSourcePromptProps {

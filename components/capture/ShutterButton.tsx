@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { TouchTarget } from '@/components/ui/controls/TouchTarget';
 import { RADII, SPACING } from '@/constants/layout';
-import { createStylesHook } from '@/hooks/use-palette';
+import { createStylesHook } from '@/hooks/ui/use-palette';
 
 interface ShutterButtonProps {
   isDisabled: boolean;

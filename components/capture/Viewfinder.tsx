@@ -4,9 +4,9 @@ import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/ui/text/AppText';
 import { OUTLINE_WIDTH, RADII, SPACING } from '@/constants/layout';
 import { MAX_COMPACT_FONT_SCALE } from '@/constants/typography';
-import { useAnnouncement } from '@/hooks/use-announcement';
-import { createStylesHook } from '@/hooks/use-palette';
-import { useScreenInsets } from '@/hooks/use-screen-insets';
+import { useAnnouncement } from '@/hooks/ui/use-announcement';
+import { createStylesHook } from '@/hooks/ui/use-palette';
+import { useScreenInsets } from '@/hooks/ui/use-screen-insets';
 
 /** The size of the frame as fractions of the window. */
 const FRAME_RATIOS = {

@@ -7,7 +7,7 @@ import { AppText } from '@/components/ui/text/AppText';
 import { OUTLINE_WIDTH, SPACING } from '@/constants/layout';
 import { drawBarcode } from '@/domain/barcode/barcodeDrawing';
 import { fitCodeFontSize } from '@/domain/barcode/codeText';
-import { createStylesHook } from '@/hooks/use-palette';
+import { createStylesHook } from '@/hooks/ui/use-palette';
 import type { Barcode } from '@/types/barcode';
 
 // The screen's padding and the card's outline on one side.

@@ -12,7 +12,7 @@ import { OUTLINE_WIDTH, SPACING } from '@/constants/layout';
 import { MAX_COMPACT_FONT_SCALE } from '@/constants/typography';
 import { getCouponBarcode } from '@/domain/barcode/couponBarcode';
 import { getStoreName } from '@/domain/coupon/couponIdentity';
-import { ColorSchemeContext, usePalette } from '@/hooks/use-palette';
+import { ColorSchemeContext, usePalette } from '@/hooks/ui/use-palette';
 import type { Coupon } from '@/types/coupon';
 
 interface CouponSummaryCardProps {

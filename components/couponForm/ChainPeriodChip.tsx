@@ -7,7 +7,7 @@ import { RADII, SPACING } from '@/constants/layout';
 import { getStoreName } from '@/domain/coupon/couponIdentity';
 import { findLongerChainDays } from '@/domain/couponForm/expiryRules';
 import { convertValuesToFields, type CouponFormValues } from '@/domain/couponForm/formValues';
-import { createStylesHook } from '@/hooks/use-palette';
+import { createStylesHook } from '@/hooks/ui/use-palette';
 
 interface ChainPeriodChipProps {
   values: CouponFormValues;

@@ -8,7 +8,7 @@ import { AppText } from '@/components/ui/text/AppText';
 import type { City } from '@/constants/cities';
 import { SPACING } from '@/constants/layout';
 import { searchCities } from '@/domain/map/citySearch';
-import { createStylesHook } from '@/hooks/use-palette';
+import { createStylesHook } from '@/hooks/ui/use-palette';
 
 const MAX_RESULT_COUNT = 8;
 const MAX_SEARCH_LENGTH = 60;

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { NoticeBox } from '@/components/ui/feedback/NoticeBox';
 import { SPACING } from '@/constants/layout';
 import { useMapLayout } from '@/hooks/map/use-map-layout';
-import { ColorSchemeContext } from '@/hooks/use-palette';
+import { ColorSchemeContext } from '@/hooks/ui/use-palette';
 import { useServices } from '@/hooks/use-services';
 import { useAppSelector } from '@/hooks/use-store';
 import { selectUserPosition } from '@/store/machines/searchSelectors';

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/text/AppText';
 import { RADII, SPACING } from '@/constants/layout';
-import { createStylesHook } from '@/hooks/use-palette';
+import { createStylesHook } from '@/hooks/ui/use-palette';
 
 interface SheetHeaderFrameProps {
   children?: ReactNode;

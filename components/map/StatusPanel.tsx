@@ -9,8 +9,8 @@ import { CapMark } from '@/components/ui/graphics/CapMark';
 import { AppText } from '@/components/ui/text/AppText';
 import { SPACING } from '@/constants/layout';
 import { useMapLayout } from '@/hooks/map/use-map-layout';
-import { useAnnouncement } from '@/hooks/use-announcement';
-import { createStylesHook, usePalette } from '@/hooks/use-palette';
+import { useAnnouncement } from '@/hooks/ui/use-announcement';
+import { createStylesHook, usePalette } from '@/hooks/ui/use-palette';
 import { useAppSelector } from '@/hooks/use-store';
 import type { NoResultsStatus } from '@/store/machines/resultSelectors';
 

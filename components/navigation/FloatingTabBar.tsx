@@ -7,8 +7,8 @@ import { TabButton } from '@/components/navigation/TabButton';
 import { ToastStack } from '@/components/ui/feedback/ToastStack';
 import type { IconName } from '@/components/ui/graphics/AppIcon';
 import { FLOATING_BAR_HEIGHT, FLOATING_SHADOW, RADII, SPACING } from '@/constants/layout';
-import { createStylesHook } from '@/hooks/use-palette';
-import { useScreenInsets } from '@/hooks/use-screen-insets';
+import { createStylesHook } from '@/hooks/ui/use-palette';
+import { useScreenInsets } from '@/hooks/ui/use-screen-insets';
 import type { TabParamList } from '@/types/navigation';
 
 const TAB_ICONS: Record<keyof TabParamList, IconName> = {

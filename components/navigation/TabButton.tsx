@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { TouchTarget } from '@/components/ui/controls/TouchTarget';
 import { AppIcon, type IconName } from '@/components/ui/graphics/AppIcon';
 import { AppText } from '@/components/ui/text/AppText';
-import { createStylesHook, usePalette } from '@/hooks/use-palette';
+import { createStylesHook, usePalette } from '@/hooks/ui/use-palette';
 
 interface TabButtonProps {
   icon: IconName;

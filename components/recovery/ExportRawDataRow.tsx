@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { ActionRow } from '@/components/settings/ActionRow';
-import { useExclusiveTask } from '@/hooks/settings/use-exclusive-task';
+import { useShowToast } from '@/hooks/ui/use-toasts';
+import { useExclusiveTask } from '@/hooks/use-exclusive-task';
 import { useAppDispatch } from '@/hooks/use-store';
-import { useShowToast } from '@/hooks/use-toasts';
 import { exportRawData } from '@/store/backup/exportThunks';
 
 export function ExportRawDataRow() {

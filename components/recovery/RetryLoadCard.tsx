@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/ui/controls/ActionButton';
 import { EmptyState } from '@/components/ui/feedback/EmptyState';
 import { NoticeBox } from '@/components/ui/feedback/NoticeBox';
-import { useExclusiveTask } from '@/hooks/settings/use-exclusive-task';
+import { useExclusiveTask } from '@/hooks/use-exclusive-task';
 import { useAppDispatch } from '@/hooks/use-store';
 import { retryLoad } from '@/store/backup/retryLoad';
 

@@ -38,13 +38,16 @@ function OpenReportSheet({ initialYear, onClose }: Omit<ReportSheetProps, 'isOpe
   const rates = useAppSelector(selectSettings);
   const today = useAppSelector(selectToday);
   const language = useAppSelector(selectLanguage);
-  const { exportReport, isExporting, failure } = useReportExport(onClose);
 
   const groups = useMemo(() => groupCouponsByMonth(coupons), [coupons]);
   const [year, setYear] = useState(
     initialYear ?? getCalendarYear(groups.findLast(hasRedemptions)?.month ?? today),
   );
   const { savings } = summarizePeriod(groups, year, rates, today);
+  const { exportReport, isExporting, failure } = useReportExport(
+    { coupons, year, rates, today, language },
+    onClose,
+  );
 
   function selectYear(selectedYear: number) {
     if (!isExporting) setYear(selectedYear);
@@ -73,7 +76,7 @@ function OpenReportSheet({ initialYear, onClose }: Omit<ReportSheetProps, 'isOpe
         icon="picture-as-pdf"
         label={t(isExporting ? 'report.creating' : 'report.create')}
         isBusy={isExporting}
-        onPress={() => void exportReport({ coupons, year, rates, today, language })}
+        onPress={exportReport}
       />
     </ModalSheet>
   );

@@ -4,7 +4,7 @@ import { I18nextProvider } from 'react-i18next';
 import { StyleSheet, useColorScheme, View } from 'react-native';
 
 import { PALETTES } from '@/constants/palettes';
-import { ColorSchemeContext } from '@/hooks/use-palette';
+import { ColorSchemeContext } from '@/hooks/ui/use-palette';
 import { useServices } from '@/hooks/use-services';
 import { useAppSelector } from '@/hooks/use-store';
 import { I18N_INSTANCES } from '@/locales/i18n';

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { ActionButton } from '@/components/ui/controls/ActionButton';
 import { EmptyState } from '@/components/ui/feedback/EmptyState';
 import { SPACING } from '@/constants/layout';
-import { useScreenInsets } from '@/hooks/use-screen-insets';
+import { useScreenInsets } from '@/hooks/ui/use-screen-insets';
 
 interface CrashNoticeProps {
   onRetry: () => void;

@@ -4,7 +4,7 @@ import { RowLayout } from '@/components/settings/RowLayout';
 import { TouchTarget } from '@/components/ui/controls/TouchTarget';
 import { AppIcon, type IconName } from '@/components/ui/graphics/AppIcon';
 import { AppText } from '@/components/ui/text/AppText';
-import { usePalette } from '@/hooks/use-palette';
+import { usePalette } from '@/hooks/ui/use-palette';
 
 interface ActionRowProps {
   icon: IconName;

@@ -5,8 +5,8 @@ import { DeleteAllForm } from '@/components/settings/DeleteAllForm';
 import { ActionButton } from '@/components/ui/controls/ActionButton';
 import { ModalSheet } from '@/components/ui/sheets/ModalSheet';
 import { AppText } from '@/components/ui/text/AppText';
+import { useShowToast } from '@/hooks/ui/use-toasts';
 import { useAppDispatch } from '@/hooks/use-store';
-import { useShowToast } from '@/hooks/use-toasts';
 import { deleteAllData } from '@/store/backup/deleteAllData';
 import { getCurrentTranslator } from '@/store/backup/getCurrentTranslator';
 

@@ -4,7 +4,7 @@ import { RowLayout } from '@/components/settings/RowLayout';
 import { ActionButton } from '@/components/ui/controls/ActionButton';
 import { StatusPill } from '@/components/ui/feedback/StatusPill';
 import type { IconName } from '@/components/ui/graphics/AppIcon';
-import { useShowToast } from '@/hooks/use-toasts';
+import { useShowToast } from '@/hooks/ui/use-toasts';
 
 interface PermissionRowProps {
   icon: IconName;

@@ -5,7 +5,7 @@ import { ROW_DIVIDER_WIDTH } from '@/components/settings/SettingsGroup';
 import { AppIcon, type IconName } from '@/components/ui/graphics/AppIcon';
 import { AppText } from '@/components/ui/text/AppText';
 import { SPACING } from '@/constants/layout';
-import { createStylesHook } from '@/hooks/use-palette';
+import { createStylesHook } from '@/hooks/ui/use-palette';
 
 const ICON_SIZE = 20;
 

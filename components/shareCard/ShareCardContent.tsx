@@ -9,8 +9,8 @@ import { SHARE_CARD_COLORS } from '@/constants/shareCard';
 import { getCouponBarcode } from '@/domain/barcode/couponBarcode';
 import { getStoreName } from '@/domain/coupon/couponIdentity';
 import { useValidityText } from '@/hooks/couponDetail/use-validity-text';
+import { ColorSchemeContext } from '@/hooks/ui/use-palette';
 import { useFormatters } from '@/hooks/use-formatters';
-import { ColorSchemeContext } from '@/hooks/use-palette';
 import type { Coupon } from '@/types/coupon';
 import { CURRENCY_SYMBOL } from '@/utils/formatters';
 

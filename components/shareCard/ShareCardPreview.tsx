@@ -5,8 +5,8 @@ import { ShareCardBackdrop } from '@/components/shareCard/ShareCardBackdrop';
 import { ShareCardContent } from '@/components/shareCard/ShareCardContent';
 import { RADII, SPACING } from '@/constants/layout';
 import { SHARE_CARD_COLORS, SHARE_CARD_SIZE } from '@/constants/shareCard';
-import { ColorSchemeContext } from '@/hooks/use-palette';
-import { useScreenInsets } from '@/hooks/use-screen-insets';
+import { ColorSchemeContext } from '@/hooks/ui/use-palette';
+import { useScreenInsets } from '@/hooks/ui/use-screen-insets';
 import type { Coupon } from '@/types/coupon';
 
 // The toolbar, title, warning and footer, which stay in view around the card on a small phone.

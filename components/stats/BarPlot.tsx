@@ -2,7 +2,7 @@ import { Line, Rect, Svg } from 'react-native-svg';
 
 import type { ChartBar } from '@/domain/stats/chartBars';
 import { CHART_MONTH_COUNT } from '@/domain/stats/periodSummary';
-import { usePalette } from '@/hooks/use-palette';
+import { usePalette } from '@/hooks/ui/use-palette';
 
 export const MAX_BAR_HEIGHT = 108;
 export const COLUMN_PERCENTAGE = 100 / CHART_MONTH_COUNT;

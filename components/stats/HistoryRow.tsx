@@ -7,8 +7,8 @@ import { CardFrame } from '@/components/ui/layout/CardFrame';
 import { AppText } from '@/components/ui/text/AppText';
 import { SPACING } from '@/constants/layout';
 import { getStoreName } from '@/domain/coupon/couponIdentity';
+import { createStylesHook } from '@/hooks/ui/use-palette';
 import { useFormatters } from '@/hooks/use-formatters';
-import { createStylesHook } from '@/hooks/use-palette';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
 import type { RedeemedCoupon } from '@/types/coupon';
 

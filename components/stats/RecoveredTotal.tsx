@@ -6,8 +6,8 @@ import { AppText } from '@/components/ui/text/AppText';
 import { DisplayAmount } from '@/components/ui/text/DisplayAmount';
 import { RADII, SPACING } from '@/constants/layout';
 import type { Savings } from '@/domain/stats/savings';
+import { createStylesHook } from '@/hooks/ui/use-palette';
 import { useFormatters } from '@/hooks/use-formatters';
-import { createStylesHook } from '@/hooks/use-palette';
 
 interface RecoveredTotalProps {
   savings: Savings;

@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/text/AppText';
 import { SPACING } from '@/constants/layout';
 import type { Savings } from '@/domain/stats/savings';
 import { describeSavings } from '@/domain/stats/savingsFigures';
-import { usePalette } from '@/hooks/use-palette';
+import { usePalette } from '@/hooks/ui/use-palette';
 import { useAppSelector } from '@/hooks/use-store';
 import { selectLanguage } from '@/store/selectors';
 

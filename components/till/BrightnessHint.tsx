@@ -5,7 +5,7 @@ import { TouchTarget } from '@/components/ui/controls/TouchTarget';
 import { AppIcon } from '@/components/ui/graphics/AppIcon';
 import { AppText } from '@/components/ui/text/AppText';
 import { SPACING } from '@/constants/layout';
-import { usePalette } from '@/hooks/use-palette';
+import { usePalette } from '@/hooks/ui/use-palette';
 
 interface BrightnessHintProps {
   isMaximized: boolean;

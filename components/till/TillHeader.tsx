@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/text/AppText';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/layout';
 import { MAX_COMPACT_FONT_SCALE } from '@/constants/typography';
 import type { TillPages } from '@/hooks/till/use-till-pages';
-import { useAnnouncement } from '@/hooks/use-announcement';
+import { useAnnouncement } from '@/hooks/ui/use-announcement';
 import { useFormatters } from '@/hooks/use-formatters';
 import { sumGrosze } from '@/utils/money';
 

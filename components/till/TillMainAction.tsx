@@ -8,8 +8,8 @@ import { CONTROL_HEIGHT, RADII, SPACING } from '@/constants/layout';
 import { MAX_COMPACT_FONT_SCALE } from '@/constants/typography';
 import { useOpeningGuard } from '@/hooks/till/use-opening-guard';
 import type { TillPages } from '@/hooks/till/use-till-pages';
-import { useAnnouncement } from '@/hooks/use-announcement';
-import { createStylesHook, usePalette } from '@/hooks/use-palette';
+import { useAnnouncement } from '@/hooks/ui/use-announcement';
+import { createStylesHook, usePalette } from '@/hooks/ui/use-palette';
 
 interface TillMainActionProps {
   pages: TillPages;

@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/text/AppText';
 import { RADII, SPACING } from '@/constants/layout';
 import { MAX_COMPACT_FONT_SCALE } from '@/constants/typography';
 import type { TillPages } from '@/hooks/till/use-till-pages';
-import { createStylesHook } from '@/hooks/use-palette';
+import { createStylesHook } from '@/hooks/ui/use-palette';
 
 const MAX_DOT_COUNT = 5;
 

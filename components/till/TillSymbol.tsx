@@ -9,7 +9,7 @@ import { CapMark } from '@/components/ui/graphics/CapMark';
 import { CardFrame } from '@/components/ui/layout/CardFrame';
 import { SPACING } from '@/constants/layout';
 import type { TillCode } from '@/hooks/till/use-till-code';
-import { usePalette } from '@/hooks/use-palette';
+import { usePalette } from '@/hooks/ui/use-palette';
 
 const MARK_SIZE = 104;
 const MARK_ANIMATION = ZoomIn.duration(200);

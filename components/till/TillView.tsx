@@ -8,8 +8,8 @@ import { TillPage } from '@/components/till/TillPage';
 import { SPACING } from '@/constants/layout';
 import { useTillCode } from '@/hooks/till/use-till-code';
 import { useTillPages } from '@/hooks/till/use-till-pages';
-import { createStylesHook } from '@/hooks/use-palette';
-import { useScreenInsets } from '@/hooks/use-screen-insets';
+import { createStylesHook } from '@/hooks/ui/use-palette';
+import { useScreenInsets } from '@/hooks/ui/use-screen-insets';
 import type { Coupon } from '@/types/coupon';
 
 interface TillViewProps {

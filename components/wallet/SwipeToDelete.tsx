@@ -6,7 +6,7 @@ import { SwipeRow } from 'react-native-swipe-list-view';
 import { AppIcon } from '@/components/ui/graphics/AppIcon';
 import { AppText } from '@/components/ui/text/AppText';
 import { RADII, SPACING } from '@/constants/layout';
-import { createStylesHook, usePalette } from '@/hooks/use-palette';
+import { createStylesHook, usePalette } from '@/hooks/ui/use-palette';
 
 const DELETE_DISTANCE = 96;
 // The library's default of 2 dp turns an imprecise tap into a swipe.

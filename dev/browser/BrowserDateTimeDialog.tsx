@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '@/components/ui/controls/ActionButton';
 import { ModalSheet } from '@/components/ui/sheets/ModalSheet';
-import { ColorSchemeContext } from '@/hooks/use-palette';
+import { ColorSchemeContext } from '@/hooks/ui/use-palette';
 import type { DateTimeDialogProps } from '@/types/services/dateTimeDialog';
 
 const INPUT_PATTERNS = { date: 'yyyy-MM-dd', time: 'HH:mm' };

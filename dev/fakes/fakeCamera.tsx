@@ -7,7 +7,7 @@ import { drawSampleSlip } from '@/dev/drawSampleSlip';
 import { createFakePermissionGate, type FakePermissionGate } from '@/dev/fakes/fakePermissionGate';
 import { createSamplePhotoContent, SAMPLE_BARCODE_FACTORIES } from '@/dev/sampleVouchers';
 import type { DeviceConditions } from '@/dev/scenarios';
-import { ColorSchemeContext } from '@/hooks/use-palette';
+import { ColorSchemeContext } from '@/hooks/ui/use-palette';
 import type { Barcode } from '@/types/barcode';
 import type { Camera, PhotoViewProps, ScannerViewProps } from '@/types/services/camera';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { describeBackupError } from '@/domain/backup/backupError';
 import { MAX_BACKUP_BYTE_COUNT } from '@/domain/backup/backupLimits';
 import { parseBackup } from '@/domain/backup/parseBackup';
-import { useExclusiveTask } from '@/hooks/settings/use-exclusive-task';
+import { useExclusiveTask } from '@/hooks/use-exclusive-task';
 import { useServices } from '@/hooks/use-services';
 import type { Backup } from '@/types/backup';
 

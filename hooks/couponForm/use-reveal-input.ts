@@ -2,10 +2,11 @@ import { useRef } from 'react';
 import type { View } from 'react-native';
 
 import type { InputName } from '@/domain/couponForm/formErrors';
+import type { ScrollHandle } from '@/hooks/ui/use-scroll-into-view';
 
 /** Scrolls the screen to the section that contains an input, also one that cannot take focus. */
 export function useRevealInput() {
-  const screenRef = useRef<{ revealView: (view: View) => void }>(null);
+  const screenRef = useRef<ScrollHandle>(null);
   const sectionsRef = useRef(new Map<InputName, View | null>());
 
   function createSectionRef(...inputNames: InputName[]) {

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { getStoreName } from '@/domain/coupon/couponIdentity';
 import { findDuplicateCoupon } from '@/domain/couponForm/formErrors';
+import { useShowToast } from '@/hooks/ui/use-toasts';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useAppDispatch } from '@/hooks/use-store';
-import { useShowToast } from '@/hooks/use-toasts';
 import { addCoupon, commitDelete, editCoupon } from '@/store/coupons/couponActions';
 import { selectCouponById } from '@/store/coupons/couponSelectors';
 import type { AppThunk } from '@/store/storeTypes';

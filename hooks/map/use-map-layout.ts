@@ -1,7 +1,7 @@
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/constants/layout';
-import { useScreenInsets } from '@/hooks/use-screen-insets';
+import { useScreenInsets } from '@/hooks/ui/use-screen-insets';
 
 const TITLE_ROW_HEIGHT = 80;
 const HALF_OPEN_RATIO = 0.6;

@@ -2,15 +2,15 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { buildReportHtml, type ReportInput } from '@/domain/report/reportHtml';
+import { useExclusiveTask } from '@/hooks/use-exclusive-task';
 import { useServices } from '@/hooks/use-services';
 
 type ExportFailure = 'printFailed' | 'shareFailed';
 
 /** Prints a report and opens the share sheet, unless the caller unmounts in between. */
-export function useReportExport(onShared: () => void) {
+export function useReportExport(input: ReportInput, onShared: () => void) {
   const { t } = useTranslation();
   const { pdfPrinter, fileExchange } = useServices();
-  const [isExporting, setIsExporting] = useState(false);
   const [failure, setFailure] = useState<ExportFailure | null>(null);
   const isMountedRef = useRef(false);
 
@@ -21,27 +21,19 @@ export function useReportExport(onShared: () => void) {
     };
   }, []);
 
-  async function printAndShare(input: ReportInput): Promise<ExportFailure | null> {
-    const uri = await pdfPrinter.printToFile(buildReportHtml(input)).catch(() => null);
-    if (uri === null) return 'printFailed';
-    if (!isMountedRef.current) return null;
-
-    try {
-      const fileName = t('report.fileName', { year: input.year });
-      await fileExchange.shareFile(uri, { fileName, mimeType: 'application/pdf' });
-    } catch {
-      return 'shareFailed';
-    }
-    onShared();
-    return null;
-  }
-
-  async function exportReport(input: ReportInput): Promise<void> {
+  async function printAndShareReport() {
     setFailure(null);
-    setIsExporting(true);
-    setFailure(await printAndShare(input));
-    setIsExporting(false);
+    const uri = await pdfPrinter.printToFile(buildReportHtml(input));
+    if (!isMountedRef.current) return;
+    const fileName = t('report.fileName', { year: input.year });
+    await fileExchange
+      .shareFile(uri, { fileName, mimeType: 'application/pdf' })
+      .then(onShared, () => setFailure('shareFailed'));
   }
 
-  return { exportReport, isExporting, failure };
+  const { isRunning, startTask } = useExclusiveTask(printAndShareReport, () =>
+    setFailure('printFailed'),
+  );
+
+  return { exportReport: startTask, isExporting: isRunning, failure };
 }

@@ -1,32 +1,30 @@
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
 
 import { SHARE_CARD_SIZE } from '@/constants/shareCard';
+import { useShowToast } from '@/hooks/ui/use-toasts';
+import { useExclusiveTask } from '@/hooks/use-exclusive-task';
 import { useServices } from '@/hooks/use-services';
-import { useShowToast } from '@/hooks/use-toasts';
 import type { Coupon } from '@/types/coupon';
 
 /** `shareCard` captures the view at `cardRef` as a PNG and opens the system share sheet. */
-export function useCardSharing() {
+export function useCardSharing(coupon: Coupon | undefined) {
   const { t } = useTranslation();
   const { fileExchange, viewCapturer } = useServices();
   const showToast = useShowToast();
   const cardRef = useRef<View>(null);
-  const [isSharing, setIsSharing] = useState(false);
 
-  async function shareCard({ expiryDate }: Coupon) {
-    if (isSharing || !cardRef.current) return;
-    setIsSharing(true);
-    try {
-      const pngUri = await viewCapturer.capturePng(cardRef.current, SHARE_CARD_SIZE);
-      const fileName = t('shareCard.fileName', { expiryDate });
-      await fileExchange.shareFile(pngUri, { fileName, mimeType: 'image/png' });
-    } catch {
-      showToast({ message: t('shareCard.failure') });
-    }
-    setIsSharing(false);
+  async function captureAndShareCard() {
+    if (!coupon || !cardRef.current) return;
+    const pngUri = await viewCapturer.capturePng(cardRef.current, SHARE_CARD_SIZE);
+    const fileName = t('shareCard.fileName', { expiryDate: coupon.expiryDate });
+    await fileExchange.shareFile(pngUri, { fileName, mimeType: 'image/png' });
   }
 
-  return { cardRef, isSharing, shareCard };
+  const { isRunning, startTask } = useExclusiveTask(captureAndShareCard, () =>
+    showToast({ message: t('shareCard.failure') }),
+  );
+
+  return { cardRef, isSharing: isRunning, shareCard: startTask };
 }

@@ -13,8 +13,8 @@ import { MachineRow } from '@/components/map/list/MachineRow';
 import { ResultsNotice } from '@/components/map/list/ResultsNotice';
 import { NoticeBox } from '@/components/ui/feedback/NoticeBox';
 import { SPACING } from '@/constants/layout';
-import { useCurrentMinute } from '@/hooks/map/use-current-minute';
 import type { MachineResults } from '@/hooks/map/use-machine-results';
+import { useCurrentMinute } from '@/hooks/use-current-minute';
 import type { Machine } from '@/types/machine';
 
 interface MachineListProps {

@@ -10,7 +10,7 @@ import { CapMark } from '@/components/ui/graphics/CapMark';
 import { AppText } from '@/components/ui/text/AppText';
 import { MIN_TOUCH_SIZE, OUTLINE_WIDTH, RADII, SPACING } from '@/constants/layout';
 import { useMachineDetails } from '@/hooks/map/use-machine-details';
-import { createStylesHook } from '@/hooks/use-palette';
+import { createStylesHook } from '@/hooks/ui/use-palette';
 import type { Machine } from '@/types/machine';
 
 const TILE_SIZE = 40;

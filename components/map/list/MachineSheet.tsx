@@ -1,4 +1,5 @@
 import BottomSheet, { type BottomSheetFlatListMethods } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import { useImperativeHandle, useRef, useState, type Ref } from 'react';
 import { View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
@@ -8,10 +9,10 @@ import {
   MachineSheetHandle,
   SheetExpansionContext,
 } from '@/components/map/list/MachineSheetHandle';
-import { useBackPress } from '@/hooks/map/use-back-press';
 import type { MachineResults } from '@/hooks/map/use-machine-results';
 import { useMapLayout } from '@/hooks/map/use-map-layout';
-import { createStylesHook } from '@/hooks/use-palette';
+import { useBackPress } from '@/hooks/ui/use-back-press';
+import { createStylesHook } from '@/hooks/ui/use-palette';
 import type { Machine } from '@/types/machine';
 
 // The height of MachineSheetHandle, which the font scale does not change.
@@ -71,7 +72,7 @@ export function MachineSheet({ ref, results, onRowPress }: MachineSheetProps) {
     if (item) listRef.current?.scrollToItem({ item, animated: false });
   }
 
-  useBackPress(isExpanded, snapToHalfOpen);
+  useBackPress(snapToHalfOpen, useIsFocused() && isExpanded);
   useImperativeHandle(ref, () => ({
     revealListHeader() {
       snapToHalfOpen();

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/ui/controls/IconButton';
+import { useShowToast } from '@/hooks/ui/use-toasts';
 import { useServices } from '@/hooks/use-services';
-import { useShowToast } from '@/hooks/use-toasts';
 import type { Coordinates } from '@/types/coordinates';
 
 interface NavigateButtonProps {

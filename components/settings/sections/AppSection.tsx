@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { ActionRow } from '@/components/settings/ActionRow';
 import { LanguageRow } from '@/components/settings/LanguageRow';
 import { SettingsGroup } from '@/components/settings/SettingsGroup';
-import { useExclusiveTask } from '@/hooks/settings/use-exclusive-task';
+import { useShowToast } from '@/hooks/ui/use-toasts';
+import { useExclusiveTask } from '@/hooks/use-exclusive-task';
 import { useServices } from '@/hooks/use-services';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
-import { useShowToast } from '@/hooks/use-toasts';
 
 export function AppSection() {
   const { t } = useTranslation();

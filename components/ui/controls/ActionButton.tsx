@@ -5,7 +5,7 @@ import { AppIcon, type IconName } from '@/components/ui/graphics/AppIcon';
 import { AppText } from '@/components/ui/text/AppText';
 import { CONTROL_HEIGHT, OUTLINE_WIDTH, RADII, SPACING } from '@/constants/layout';
 import { MAX_COMPACT_FONT_SCALE } from '@/constants/typography';
-import { usePalette } from '@/hooks/use-palette';
+import { usePalette } from '@/hooks/ui/use-palette';
 
 const SECONDARY_HEIGHT = 48;
 

@@ -3,7 +3,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { TouchTarget } from '@/components/ui/controls/TouchTarget';
 import { AppText } from '@/components/ui/text/AppText';
 import { OUTLINE_WIDTH, RADII, SPACING } from '@/constants/layout';
-import { createStylesHook } from '@/hooks/use-palette';
+import { createStylesHook } from '@/hooks/ui/use-palette';
 
 interface ChoiceChipProps {
   label: string;

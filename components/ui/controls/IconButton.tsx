@@ -1,7 +1,7 @@
 import { TouchTarget } from '@/components/ui/controls/TouchTarget';
 import { AppIcon, type IconName } from '@/components/ui/graphics/AppIcon';
 import { OUTLINE_WIDTH, RADII } from '@/constants/layout';
-import { createStylesHook, usePalette } from '@/hooks/use-palette';
+import { createStylesHook, usePalette } from '@/hooks/ui/use-palette';
 
 interface IconButtonProps {
   icon: IconName;

@@ -6,7 +6,7 @@ import { IconCircle } from '@/components/ui/graphics/IconCircle';
 import { CardFrame } from '@/components/ui/layout/CardFrame';
 import { AppText } from '@/components/ui/text/AppText';
 import { SPACING } from '@/constants/layout';
-import { usePalette } from '@/hooks/use-palette';
+import { usePalette } from '@/hooks/ui/use-palette';
 
 interface OptionRowProps {
   icon: IconName;

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { TouchTarget } from '@/components/ui/controls/TouchTarget';
 import { AppText } from '@/components/ui/text/AppText';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/layout';
-import { createStylesHook } from '@/hooks/use-palette';
+import { createStylesHook } from '@/hooks/ui/use-palette';
 
 interface SegmentedControlProps<Value extends string> {
   options: readonly { value: Value; label: string }[];

@@ -1,8 +1,8 @@
 import { MessageBar, type MessageBarContent } from '@/components/ui/feedback/MessageBar';
 import type { IconName } from '@/components/ui/graphics/AppIcon';
 import type { StatusTone } from '@/constants/palettes';
-import { useAnnouncement } from '@/hooks/use-announcement';
-import { usePalette } from '@/hooks/use-palette';
+import { useAnnouncement } from '@/hooks/ui/use-announcement';
+import { usePalette } from '@/hooks/ui/use-palette';
 
 const TONE_ICONS: Record<StatusTone, IconName> = {
   neutral: 'info',

@@ -4,7 +4,7 @@ import { AppIcon, type IconName } from '@/components/ui/graphics/AppIcon';
 import { AppText } from '@/components/ui/text/AppText';
 import { RADII, SPACING } from '@/constants/layout';
 import type { StatusTone } from '@/constants/palettes';
-import { usePalette } from '@/hooks/use-palette';
+import { usePalette } from '@/hooks/ui/use-palette';
 
 interface StatusPillProps {
   tone: StatusTone;

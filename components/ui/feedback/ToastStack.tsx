@@ -5,8 +5,8 @@ import { MessageBar } from '@/components/ui/feedback/MessageBar';
 import { SaveFailureNotice } from '@/components/ui/feedback/SaveFailureNotice';
 import { StaggeredEntrance } from '@/components/ui/layout/StaggeredEntrance';
 import { FLOATING_SHADOW, SPACING } from '@/constants/layout';
-import { createStylesHook, usePalette } from '@/hooks/use-palette';
-import { useVisibleToasts } from '@/hooks/use-toasts';
+import { createStylesHook, usePalette } from '@/hooks/ui/use-palette';
+import { useVisibleToasts } from '@/hooks/ui/use-toasts';
 
 interface ToastStackProps {
   /** Height of the controls at the bottom of the parent, which toasts must not cover. */

@@ -12,7 +12,7 @@ import { LabeledField } from '@/components/ui/form/LabeledField';
 import { AppText } from '@/components/ui/text/AppText';
 import { CONTROL_HEIGHT, OUTLINE_WIDTH, RADII, SPACING } from '@/constants/layout';
 import { MAX_FONT_SCALE } from '@/constants/typography';
-import { createStylesHook, usePalette } from '@/hooks/use-palette';
+import { createStylesHook, usePalette } from '@/hooks/ui/use-palette';
 
 interface ControlledTextFieldProps<Values extends FieldValues, SubmittedValues>
   extends

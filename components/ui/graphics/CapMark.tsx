@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Circle, Path, Svg } from 'react-native-svg';
 
 import { AppIcon, type IconName } from '@/components/ui/graphics/AppIcon';
-import { usePalette } from '@/hooks/use-palette';
+import { usePalette } from '@/hooks/ui/use-palette';
 import {
   CAP_BARS_PATH,
   CAP_CENTER,

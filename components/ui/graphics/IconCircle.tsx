@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { AppIcon, type IconName } from '@/components/ui/graphics/AppIcon';
 import { RADII } from '@/constants/layout';
-import { createStylesHook, usePalette } from '@/hooks/use-palette';
+import { createStylesHook, usePalette } from '@/hooks/ui/use-palette';
 
 interface IconCircleProps {
   icon: IconName;

@@ -1,7 +1,7 @@
 import { View, type ViewProps } from 'react-native';
 
 import { OUTLINE_WIDTH, RADII, SPACING } from '@/constants/layout';
-import { createStylesHook } from '@/hooks/use-palette';
+import { createStylesHook } from '@/hooks/ui/use-palette';
 
 interface CardFrameProps extends ViewProps {
   /** `soft` for repeated rows, `outlined` for totals, `dashed` for empty states. */

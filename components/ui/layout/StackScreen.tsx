@@ -6,18 +6,13 @@ import { IconButton } from '@/components/ui/controls/IconButton';
 import { ToastStack } from '@/components/ui/feedback/ToastStack';
 import { ScreenTitle } from '@/components/ui/text/ScreenTitle';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/layout';
-import { createStylesHook } from '@/hooks/use-palette';
-import { useScreenInsets } from '@/hooks/use-screen-insets';
-import { useScrollIntoView } from '@/hooks/use-scroll-into-view';
+import { createStylesHook } from '@/hooks/ui/use-palette';
+import { useScreenInsets } from '@/hooks/ui/use-screen-insets';
+import { useScrollIntoView, type ScrollHandle } from '@/hooks/ui/use-scroll-into-view';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
 
-export interface StackScreenHandle {
-  /** Scrolls a descendant to the top of the screen. */
-  revealView: (view: View) => void;
-}
-
 interface StackScreenProps {
-  ref?: Ref<StackScreenHandle>;
+  ref?: Ref<ScrollHandle>;
   title?: string;
   hasBackButton?: boolean;
   headerActions?: ReactNode;

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
-import { createStylesHook } from '@/hooks/use-palette';
-import { useScreenInsets } from '@/hooks/use-screen-insets';
+import { createStylesHook } from '@/hooks/ui/use-palette';
+import { useScreenInsets } from '@/hooks/ui/use-screen-insets';
 
 /** The `contentContainerStyle` of the list or scroll view inside a TabScreen. */
 export const TAB_CONTENT_STYLE: ViewStyle = { padding: SPACING.lg };

@@ -6,13 +6,14 @@ import {
 } from '@gorhom/bottom-sheet';
 import { use, useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/controls/IconButton';
 import { AppText } from '@/components/ui/text/AppText';
 import { RADII, SPACING } from '@/constants/layout';
-import { ColorSchemeContext, createStylesHook } from '@/hooks/use-palette';
-import { useScreenInsets } from '@/hooks/use-screen-insets';
+import { useBackPress } from '@/hooks/ui/use-back-press';
+import { ColorSchemeContext, createStylesHook } from '@/hooks/ui/use-palette';
+import { useScreenInsets } from '@/hooks/ui/use-screen-insets';
 
 interface ModalSheetProps {
   isOpen: boolean;
@@ -66,13 +67,7 @@ function PresentedSheet({ title, onClose, children }: Omit<ModalSheetProps, 'isO
     };
   }, []);
 
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  useBackPress(onClose);
 
   return (
     <BottomSheetModal

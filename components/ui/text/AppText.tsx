@@ -2,7 +2,7 @@ import { Text, type TextProps } from 'react-native';
 
 import type { Palette } from '@/constants/palettes';
 import { MAX_FONT_SCALE, TEXT_VARIANTS, type TextVariant } from '@/constants/typography';
-import { usePalette } from '@/hooks/use-palette';
+import { usePalette } from '@/hooks/ui/use-palette';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;

@@ -2,9 +2,9 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
 
+import { useShowToast } from '@/hooks/ui/use-toasts';
 import { useServices } from '@/hooks/use-services';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
-import { useShowToast } from '@/hooks/use-toasts';
 import { selectVisibleCoupons } from '@/store/coupons/couponSelectors';
 import type { RootState } from '@/store/storeTypes';
 

@@ -1,18 +1,16 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler } from 'react-native';
 
-/** Handles the Android Back button while `isEnabled` is true and the screen is focused. */
-export function useBackPress(isEnabled: boolean, onBackPress: () => void): void {
-  const isFocused = useIsFocused();
+/** Handles the Android Back button in place of the navigator while `isEnabled` is true. */
+export function useBackPress(onBackPress: () => void, isEnabled = true): void {
   const handleBackPress = useEffectEvent(onBackPress);
 
   useEffect(() => {
-    if (!isEnabled || !isFocused) return;
+    if (!isEnabled) return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       handleBackPress();
       return true;
     });
     return () => subscription.remove();
-  }, [isEnabled, isFocused]);
+  }, [isEnabled]);
 }

@@ -4,6 +4,11 @@ import { TextInput, type ScrollView, type View } from 'react-native';
 // Leaves room for a field's label above its input.
 const TOP_MARGIN = 48;
 
+export interface ScrollHandle {
+  /** Scrolls a descendant to the top of the scroll view. */
+  revealView: (view: View) => void;
+}
+
 /** Call `revealFocusedInput` from the scroll view's `onLayout`, which the keyboard triggers. */
 export function useScrollIntoView() {
   const scrollViewRef = useRef<ScrollView>(null);
