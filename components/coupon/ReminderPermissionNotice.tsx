@@ -19,7 +19,7 @@ export function ReminderPermissionNotice() {
       <NoticeBox
         tone="warning"
         message={t('reminders.schedulingFailed')}
-        action={{ label: t('reminders.retry'), onPress: () => dispatch(requestReminderUpdate()) }}
+        action={{ label: t('common.retryShort'), onPress: () => dispatch(requestReminderUpdate()) }}
       />
     );
   }

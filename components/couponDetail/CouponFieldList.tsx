@@ -23,11 +23,11 @@ export function CouponFieldList({ coupon }: CouponFieldListProps) {
   return (
     <View style={styles.root}>
       <KeyValueRow
-        label={t('couponDetail.fields.issueDate')}
+        label={t('couponForm.issueDate')}
         value={formatCalendarDate(coupon.issueDate, 'numeric')}
       />
       <KeyValueRow
-        label={t('couponDetail.fields.expiryDate')}
+        label={t('couponForm.expiryDate')}
         value={formatCalendarDate(coupon.expiryDate, 'numericWithWeekday')}
       />
       {isRedeemed(coupon) && (
@@ -50,9 +50,7 @@ export function CouponFieldList({ coupon }: CouponFieldListProps) {
           value={BARCODE_FORMAT_NAMES[coupon.format]}
         />
       )}
-      {coupon.notes !== '' && (
-        <KeyValueRow label={t('couponDetail.fields.notes')} value={coupon.notes} />
-      )}
+      {coupon.notes !== '' && <KeyValueRow label={t('couponForm.notes')} value={coupon.notes} />}
     </View>
   );
 }

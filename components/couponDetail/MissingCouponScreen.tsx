@@ -17,7 +17,7 @@ export function MissingCouponScreen() {
         description={t('couponDetail.missing.description')}
       >
         <ActionButton
-          label={t('couponDetail.missing.openWallet')}
+          label={t('common.openWallet')}
           onPress={() => navigation.popTo('Tabs', { screen: 'Wallet' })}
         />
       </EmptyState>

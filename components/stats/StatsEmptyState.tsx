@@ -16,7 +16,7 @@ export function StatsEmptyState() {
     >
       <ActionButton
         variant="secondary"
-        label={t('stats.empty.openWallet')}
+        label={t('common.openWallet')}
         onPress={() =>
           navigation.navigate('Tabs', { screen: 'Wallet', params: { statusFilter: 'active' } })
         }

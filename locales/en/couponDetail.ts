@@ -6,23 +6,20 @@ export const couponDetail = {
   shareCard: 'Share card',
   redeemedOn: 'Redeemed on {{date}}',
   wasValidUntil: 'Was valid until {{date}}',
-  sundayNotice: 'The last day is a Sunday, so the shop may be closed.',
+  sundayNotice: 'The last day is a Sunday, so the store may be closed.',
   expiredNotice: 'Spent the paper coupon in time? Mark it redeemed to count it in your savings.',
   keepPaper: 'Keep the paper coupon until it is redeemed. Some tills can’t read a phone screen.',
   code: {
     symbol: 'Code to scan',
-    tooLong: 'This code is too long to draw here.',
+    tooLong: 'This code is too long to show here.',
     missingTitle: 'No code saved',
     missingHint: 'Show the paper coupon at the till.',
   },
   fields: {
-    issueDate: 'Issue date',
-    expiryDate: 'Valid until',
     redeemedAt: 'Redemption time',
     containerCount: 'Containers',
     estimatedCount: 'about {{containerCount}}',
-    format: 'Code type',
-    notes: 'Note',
+    format: 'Code format',
   },
   reminders: {
     title: 'Reminders',
@@ -35,6 +32,5 @@ export const couponDetail = {
   missing: {
     title: 'This coupon no longer exists',
     description: 'It was deleted from this phone.',
-    openWallet: 'Go to Wallet',
   },
 };

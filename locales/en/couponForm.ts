@@ -19,10 +19,10 @@ export const couponForm = {
   expiryPassed: 'This expiry date has already passed.',
   code: 'Code',
   codePlaceholder: 'Type or scan',
-  codeOptional: 'Optional. Without a code you’ll need the paper at the till.',
+  codeOptional: 'Optional. Without a code you’ll need the paper coupon at the till.',
   scanCode: 'Scan the code',
   notes: 'Note',
-  notesPlaceholder: 'e.g. only at the shop by the station',
+  notesPlaceholder: 'e.g. only at the store by the station',
   saveAndScanNext: 'Save and scan next',
   saved: {
     add: 'Added {{store}} coupon of {{amount}}',
@@ -34,6 +34,11 @@ export const couponForm = {
     missing: 'Fill in the {{fields}}.',
     list: '{{leading}} and {{last}}',
     fields: { networkId: 'store', amountGrosze: 'amount', issueDate: 'date', code: 'code' },
+  },
+  photoCode: {
+    unverified:
+      'The code was read from its digits and may be wrong. Compare it with the coupon or scan it.\n{{code}}',
+    missing: 'Couldn’t read the code. Scan it to show this coupon from your phone.',
   },
   errors: {
     storeMissing: 'Choose a store',

@@ -3,14 +3,13 @@ export const map = {
   allowLocation: 'Use my location',
   showMyLocation: 'Show my location',
   searchCity: 'Search in a city',
-  retry: 'Retry',
-  viewFailure: 'The map couldn’t be drawn. The list still works.',
+  viewFailure: 'The map couldn’t be shown. The list still works.',
   status: {
     pending: { title: 'Finding your location…', description: 'This takes a few seconds.' },
     undetermined: {
       title: 'Find machines near you',
       description:
-        'We send only your position, rounded to about 100 m, to an OpenStreetMap search server. Your coupons stay on the phone.',
+        'We send only your location, rounded to about 100 m, to an OpenStreetMap search server. Your coupons stay on the phone.',
     },
     denied: {
       title: 'No access to your location',
@@ -18,7 +17,7 @@ export const map = {
     },
     disabled: {
       title: 'Location is turned off',
-      description: 'Turn on location in your phone and try again, or choose a city.',
+      description: 'Turn on location on your phone and try again, or choose a city.',
     },
     unavailable: {
       title: 'Couldn’t find your location',
@@ -59,7 +58,7 @@ export const map = {
     all: 'All ({{total}})',
     confirmed: 'Machines only ({{total}})',
     empty:
-      'No machine is confirmed here yet. Shops larger than 200 m² must take returns, so try a supermarket.',
+      'No machine is confirmed here yet. Stores larger than 200 m² must take returns, so try a supermarket.',
   },
   row: {
     untitled: 'Return point',

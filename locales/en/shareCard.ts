@@ -3,12 +3,12 @@ export const shareCard = {
   send: 'Send',
   couponLabel: 'Deposit coupon',
   codeMissing: 'Take the paper coupon to the till.',
-  codeTooLong: 'The code is too long to draw. Take the paper coupon to the till.',
-  warning: 'Anyone who gets this image can redeem the coupon.',
+  codeTooLong: 'The code is too long to show. Take the paper coupon to the till.',
+  warning: 'Anyone who gets this card can redeem the coupon.',
   statusNotice: {
     expired: 'This coupon has expired, so the till may refuse it.',
     redeemed: 'This coupon is already redeemed.',
   },
-  failure: 'Couldn’t share the image. Check that the phone has free space and try again.',
+  failure: 'Couldn’t share the card. Check that the phone has free space and try again.',
   fileName: 'kapsel-coupon-{{expiryDate}}.png',
 };

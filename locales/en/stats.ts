@@ -10,6 +10,5 @@ export const stats = {
   empty: {
     title: 'Redeem a coupon to see your savings.',
     description: 'We’ll add up your złoty, bottles\u00A0and\u00A0CO₂.',
-    openWallet: 'Go to Wallet',
   },
 };

@@ -5,13 +5,13 @@ export const wallet = {
   card: {
     active: 'until {{date}}',
     expired: 'was valid until {{date}}',
-    sunday: 'Sunday – the shop may be closed',
+    sunday: 'Sunday – the store may be closed',
     showAtTill: 'Show at till',
   },
   empty: {
     first: {
       title: 'No coupons yet – scan your first one',
-      description: 'We’ll remind you 7, 2 and 1 day before it expires.',
+      description: 'We’ll remind you 7 days, 2 days and 1 day before it expires.',
     },
     active: {
       title: 'No active coupons',

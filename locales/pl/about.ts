@@ -1,6 +1,6 @@
 export const about = {
   title: 'O aplikacji',
-  tagline: 'Portfel na bony z butelkomatów',
+  tagline: 'Portfel na bony kaucyjne',
   version: 'Wersja {{version}}',
   privacy: {
     title: 'Prywatność',
@@ -16,12 +16,12 @@ export const about = {
     map: {
       title: 'Mapa',
       description:
-        'Aby znaleźć butelkomaty, Kapsel wysyła współrzędne zaokrąglone do około 100\u00A0m do serwera overpass-api.de, który widzi też Twój adres IP. To jedyne połączenie aplikacji.',
+        'Aby znaleźć automaty, Kapsel wysyła współrzędne zaokrąglone do około 100\u00A0m do serwera overpass-api.de, który widzi też Twój adres IP. To jedyne połączenie aplikacji.',
     },
     sharing: {
       title: 'Udostępnianie',
       description:
-        'Karta bonu, raport i kopia opuszczają telefon tylko wtedy, gdy je wyślesz. Kto ma kod bonu, może go wykorzystać.',
+        'Obraz bonu, raport i kopia opuszczają telefon tylko wtedy, gdy je wyślesz. Kto ma kod bonu, może go wykorzystać.',
     },
   },
   credits: {

@@ -4,7 +4,7 @@ export const backup = {
     fileName: 'kapsel-kopia-{{date}}.json',
     errorTitle: 'Nie udało się utworzyć kopii',
     writeFailure: 'Nie można przygotować pliku. Zwolnij miejsce w telefonie i spróbuj ponownie.',
-    invalidCoupon: 'Popraw bon {{store}} {{amount}} i spróbuj ponownie. {{problem}}',
+    invalidCoupon: 'Popraw bon {{store}} na {{amount}} i spróbuj ponownie. {{problem}}',
   },
   import: {
     title: 'Importuj kopię zapasową',
@@ -16,11 +16,11 @@ export const backup = {
   merge: {
     button: 'Połącz',
     description:
-      'Połączenie doda brakujące bony, a pozostałe zachowa w nowszej wersji. Ustawienia się nie zmienią.',
+      'Po połączeniu dojdą brakujące bony, a\u00A0pozostałe zachowają nowszą wersję. Ustawienia się nie zmienią.',
   },
   replace: {
     button: 'Zastąp',
-    description: 'Zastąpienie zostawi tylko bony, odznaki i ustawienia z kopii.',
+    description: 'Po zastąpieniu zostaną tylko bony, odznaki i ustawienia z kopii.',
     removed_one: 'Zniknie {{count}} bon, którego nie ma w kopii.',
     removed_few: 'Znikną {{count}} bony, których nie ma w kopii.',
     removed_many: 'Zniknie {{count}} bonów, których nie ma w kopii.',
@@ -41,9 +41,10 @@ export const backup = {
   errors: {
     unreadable: 'Nie udało się otworzyć pliku. Zapisz kopię .json w telefonie i spróbuj ponownie.',
     empty: 'Plik jest pusty. Pobierz go ponownie albo wyeksportuj nową kopię.',
-    notJson: 'To nie jest plik JSON albo jest on ucięty lub uszkodzony.',
+    notJson: 'Plik nie jest w formacie JSON albo jest niepełny lub uszkodzony.',
     notBackup: 'Ten plik JSON nie jest kopią zapasową Kapsla.',
-    unknownVersion: 'Ta kopia ma nieznaną wersję formatu. Zaktualizuj Kapsla i spróbuj ponownie.',
+    unknownVersion:
+      'Ta kopia ma nieznaną wersję formatu. Zaktualizuj aplikację i spróbuj ponownie.',
     tooLarge: 'Plik jest za duży. Kopia może mieć najwyżej 20\u00A0MB.',
     tooManyCoupons: 'Bonów jest za dużo. Kopia mieści ich najwyżej 20\u00A0000.',
     invalidField: 'W kopii brakuje pola „{{field}}” albo ma ono błędną wartość.',

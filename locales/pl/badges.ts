@@ -11,14 +11,14 @@ export const badges = {
     },
     noLossMonth: {
       title: 'Miesiąc bez strat',
-      rule: 'Wykorzystaj co najmniej 3 bony w jednym miesiącu i nie pozwól, by któryś w nim wygasł.',
+      rule: 'W jednym miesiącu wykorzystaj co najmniej 3 bony i nie pozwól żadnemu wygasnąć.',
     },
   },
   progress: '{{value}} z {{target}}',
   amountProgress: '{{value}} ze {{target}}',
   blockedBy: {
     activeCoupon: 'Wykorzystaj bony wygasające w tym miesiącu',
-    expiredCoupon: 'Spróbuj za miesiąc',
+    expiredCoupon: 'Spróbuj w przyszłym miesiącu',
   },
   locked: 'Do zdobycia: {{caption}}',
   unlocked: 'Zdobyta {{caption}}',

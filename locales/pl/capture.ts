@@ -3,7 +3,7 @@ export const capture = {
   camera: {
     torchOn: 'Włącz latarkę',
     torchOff: 'Wyłącz latarkę',
-    allow: 'Zezwól na aparat',
+    allow: 'Zezwól na dostęp',
     denied: {
       title: 'Kapsel nie ma dostępu do aparatu',
       description: 'Aparat służy tylko do odczytania bonu. Obraz nie opuszcza telefonu.',
@@ -33,7 +33,7 @@ export const capture = {
     pick: 'Wybierz z galerii',
     privacy: 'Odczyt odbywa się w telefonie. Kapsel nie wysyła ani nie przechowuje zdjęcia.',
     cameraTitle: 'Zdjęcie bonu',
-    instruction: 'Zmieść cały bon w ramce',
+    instruction: 'Umieść cały bon w ramce',
     shutter: 'Zrób zdjęcie',
     preview: 'Zdjęcie bonu',
     reading: 'Odczytujemy bon…',

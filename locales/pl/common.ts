@@ -5,7 +5,9 @@ export const common = {
   delete: 'Usuń',
   done: 'Gotowe',
   openSettings: 'Otwórz ustawienia',
+  openWallet: 'Otwórz portfel',
   retry: 'Spróbuj ponownie',
+  retryShort: 'Ponów',
   save: 'Zapisz',
   undo: 'Cofnij',
   couponCount_one: '{{count}} bon',
@@ -17,7 +19,7 @@ export const common = {
   dayCount_many: '{{count}} dni',
   dayCount_other: '{{count}} dnia',
   validUntil: 'Ważny do {{date}}',
-  couponDeleted: 'Usunięto bon {{store}} {{amount}}',
+  couponDeleted: 'Usunięto bon {{store}} na\u00A0{{amount}}',
   tabs: { Wallet: 'Portfel', Map: 'Mapa', Stats: 'Statystyki', Settings: 'Ustawienia' },
   status: { today: 'Dziś', tomorrow: 'Jutro', expired: 'Wygasł', redeemed: 'Wykorzystany' },
   addMenu: {

@@ -6,7 +6,7 @@ export const couponForm = {
   customStorePlaceholder: 'np. Dino',
   amount: 'Kwota',
   issueDate: 'Data wydania',
-  issueDateAssumed: 'Przyjęliśmy dzisiejszą – sprawdź na bonie',
+  issueDateAssumed: 'Przyjęliśmy dzisiejszą datę – sprawdź na bonie',
   expiryDate: 'Ważny do',
   expirySource: {
     printedDate: 'Data z bonu',
@@ -16,17 +16,17 @@ export const couponForm = {
     user: '{{period}} od wydania',
   },
   applyChainPeriod: '{{store}} daje {{period}} – ustaw',
-  expiryPassed: 'Ten termin ważności już minął.',
+  expiryPassed: 'Ta data ważności już minęła.',
   code: 'Kod',
   codePlaceholder: 'Wpisz lub zeskanuj',
-  codeOptional: 'Opcjonalny. Bez kodu przy kasie potrzebny będzie wydruk.',
+  codeOptional: 'Opcjonalny. Bez kodu przy kasie potrzebny będzie papierowy bon.',
   scanCode: 'Zeskanuj kod',
   notes: 'Notatka',
   notesPlaceholder: 'np. tylko w sklepie przy dworcu',
   saveAndScanNext: 'Zapisz i\u00A0skanuj\u00A0dalej',
   saved: {
-    add: 'Dodano bon {{store}} {{amount}}',
-    edit: 'Zmieniono bon {{store}} {{amount}}',
+    add: 'Dodano bon {{store}} na\u00A0{{amount}}',
+    edit: 'Zmieniono bon {{store}} na\u00A0{{amount}}',
   },
   reading: {
     from: { code: 'Z kodu odczytano {{fields}}.', photo: 'Ze zdjęcia odczytano {{fields}}.' },
@@ -35,14 +35,19 @@ export const couponForm = {
     list: '{{leading}} i\u00A0{{last}}',
     fields: { networkId: 'sklep', amountGrosze: 'kwotę', issueDate: 'datę', code: 'kod' },
   },
+  photoCode: {
+    unverified:
+      'Kod odczytany z\u00A0samych cyfr może być błędny. Porównaj go z\u00A0bonem albo zeskanuj.\n{{code}}',
+    missing: 'Nie udało się odczytać kodu. Zeskanuj go, aby pokazać bon z telefonu.',
+  },
   errors: {
     storeMissing: 'Wybierz sklep',
     amountUnparsable: 'Wpisz kwotę, np. 3,50',
-    duplicateCode: 'Masz już bon z tego sklepu o takim kodzie',
+    duplicateCode: 'Masz już bon tego sklepu z takim kodem',
   },
   discard: {
     add: { title: 'Odrzucić ten bon?', message: 'Nie ma go jeszcze w Twoim portfelu.' },
-    edit: { title: 'Odrzucić zmiany?', message: 'Bon zostanie taki, jaki był.' },
+    edit: { title: 'Odrzucić zmiany?', message: 'Bon pozostanie bez zmian.' },
     confirm: 'Odrzuć',
     cancel: 'Wróć do edycji',
   },

@@ -3,14 +3,13 @@ export const map = {
   allowLocation: 'Użyj lokalizacji',
   showMyLocation: 'Pokaż moją lokalizację',
   searchCity: 'Szukaj w mieście',
-  retry: 'Ponów',
   viewFailure: 'Nie udało się wyświetlić mapy. Lista nadal działa.',
   status: {
     pending: { title: 'Ustalamy lokalizację…', description: 'To potrwa kilka sekund.' },
     undetermined: {
       title: 'Znajdź automaty w pobliżu',
       description:
-        'Do wyszukiwarki danych OpenStreetMap wyślemy tylko Twoją pozycję, zaokrągloną do ok. 100 m. Bony zostają w telefonie.',
+        'Do wyszukiwarki danych OpenStreetMap wyślemy tylko Twoją lokalizację, zaokrągloną do około 100\u00A0m. Bony zostają w telefonie.',
     },
     denied: {
       title: 'Brak dostępu do lokalizacji',

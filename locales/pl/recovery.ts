@@ -2,13 +2,13 @@ export const recovery = {
   title: 'Nie możemy odczytać bonów',
   description: 'Kapsel niczego nie usunął i nie zmieni danych bez Twojej decyzji.',
   retryFailure:
-    'Próba nr {{attempt}} się nie udała. Uruchom telefon ponownie lub zaktualizuj Kapsla.',
+    'Próba nr {{attempt}} się nie udała. Uruchom telefon ponownie lub zaktualizuj aplikację.',
   optionsTitle: 'Jeśli to nie pomaga',
   overwriteWarning:
     'Nieczytelne dane znikną na zawsze, a mogą w nich być Twoje bony. Najpierw wyeksportuj surowe dane.',
   exportRaw: {
     title: 'Eksportuj surowe dane',
-    description: 'Zachowaj to, co jest w pamięci. Z pliku może dać się odczytać kody bonów.',
+    description: 'Zachowaj to, co jest w pamięci. Być może uda się odczytać z pliku kody bonów.',
     fileName: 'kapsel-surowe-dane-{{date}}.json',
     failure: 'Nie udało się wyeksportować danych. Uruchom telefon ponownie i spróbuj jeszcze raz.',
   },

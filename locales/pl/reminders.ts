@@ -15,5 +15,4 @@ export const reminders = {
   permissionMissing: 'Przypomnienia są wyłączone',
   enable: 'Włącz',
   schedulingFailed: 'Nie udało się ustawić części przypomnień',
-  retry: 'Ponów',
 };

@@ -1,7 +1,7 @@
 export const settings = {
   reminders: {
     title: 'Przypomnienia',
-    footnote: 'Przypominamy na 7 dni, 2 dni i dzień przed końcem ważności.',
+    footnote: 'Przypominamy 7 dni, 2 dni i dzień przed końcem ważności.',
     time: 'Godzina',
     timeDialogTitle: 'Godzina przypomnień',
     enabled: 'Włączone',
@@ -46,7 +46,7 @@ export const settings = {
     languages: { system: 'Jak w telefonie', pl: 'Polski', en: 'English' },
     share: 'Poleć aplikację',
     shareMessage:
-      'Bony z butelkomatów trzymam w aplikacji Kapsel. Przypomina, zanim stracą ważność, i pokazuje kod przy kasie – bez konta i bez internetu.',
+      'Bony kaucyjne trzymam w aplikacji Kapsel. Przypomina, zanim stracą ważność, i pokazuje kod przy kasie – bez konta i bez internetu.',
     shareFailure: 'Nie udało się otworzyć udostępniania. Spróbuj ponownie.',
   },
   deleteAll: {

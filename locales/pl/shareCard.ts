@@ -3,7 +3,7 @@ export const shareCard = {
   send: 'Wyślij',
   couponLabel: 'Bon kaucyjny',
   codeMissing: 'Do kasy weź papierowy bon.',
-  codeTooLong: 'Kod jest za długi, aby go narysować. Do kasy weź papierowy bon.',
+  codeTooLong: 'Kod jest za długi, aby go pokazać. Do kasy weź papierowy bon.',
   warning: 'Każdy, kto dostanie ten obraz, może wykorzystać bon.',
   statusNotice: {
     expired: 'Ten bon wygasł, więc kasa może go nie przyjąć.',

@@ -13,7 +13,7 @@ export const till = {
     title: 'Kasa nie czyta kodu?',
     narrow: 'Pokaż węższy kod',
     widen: 'Pokaż szerszy kod',
-    widthHint: 'Część czytników woli mniejszy kod',
+    widthHint: 'Część czytników wymaga mniejszego kodu',
     showVertically: 'Pokaż kod pionowo',
     showHorizontally: 'Pokaż kod poziomo',
     rotationHint: 'W pionie kod ma więcej miejsca',

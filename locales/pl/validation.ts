@@ -1,7 +1,7 @@
 export const validation = {
   amountOutOfRange: 'Kwota musi wynosić od 0,01 do 999,99 zł',
   customStoreLength: 'Nazwa sklepu musi mieć od 1 do 40 znaków',
-  dateInvalid: 'Data musi być istniejącym dniem, np. 2027-01-31',
+  dateInvalid: 'Data musi być prawidłowa, np. 2027-01-31',
   expiryBeforeIssue: 'Data ważności nie może być wcześniejsza niż data wydania',
   notesTooLong: 'Notatka może mieć najwyżej 500 znaków',
   codeLength: 'Kod musi mieć od 1 do 200 znaków',

@@ -11,7 +11,7 @@ export const wallet = {
   empty: {
     first: {
       title: 'Nie masz jeszcze bonów – zeskanuj pierwszy',
-      description: 'Przypomnimy o nim 7, 2 i 1 dzień przed końcem ważności.',
+      description: 'Przypomnimy o nim 7 dni, 2 dni i\u00A0dzień przed końcem ważności.',
     },
     active: {
       title: 'Nie masz aktywnych bonów',

@@ -34,7 +34,7 @@ test('no text on the card follows the system font scale', async () => {
 
 test.each([
   ['Take the paper coupon to the till.', createCoupon({ code: null, format: 'NONE' })],
-  [/too long to draw/, createCoupon({ code: 'K'.repeat(200) })],
+  [/too long to show/, createCoupon({ code: 'K'.repeat(200) })],
   ['Redeemed on 09.01.2027', createRedeemedCoupon()],
 ])('the card tells the recipient %s', async (expectedText, coupon) => {
   await renderShareCard(coupon);
@@ -71,7 +71,7 @@ test('reports a failed capture and allows a retry', async () => {
   const { fileExchange, viewCapturer } = await renderShareCard();
   viewCapturer.capturePng.mockRejectedValueOnce(new Error('No space left on device'));
   await pressButton('Send');
-  expect(screen.getByText(/Couldn’t share the image/)).toBeOnTheScreen();
+  expect(screen.getByText(/Couldn’t share the card/)).toBeOnTheScreen();
 
   await pressButton('Send');
 

@@ -67,7 +67,7 @@ test('shows the notes on the card', async () => {
 test('warns on the card when the expiry date is a Sunday', async () => {
   await renderApp({ coupons: [createCoupon({ expiryDate: '2027-01-17' })] });
 
-  expect(screen.getByText('Sunday – the shop may be closed')).toBeOnTheScreen();
+  expect(screen.getByText('Sunday – the store may be closed')).toBeOnTheScreen();
 });
 
 test('expires a coupon at midnight while the app is open', async () => {

@@ -17,7 +17,7 @@ export function ResultsNotice() {
   }
   if (!warning || !queryFailure) return null;
 
-  const retryAction = { label: t('map.retry'), onPress: () => dispatch(retryQuery()) };
+  const retryAction = { label: t('common.retryShort'), onPress: () => dispatch(retryQuery()) };
   return (
     <NoticeBox
       tone="warning"

@@ -131,7 +131,7 @@ test('keeps the list when the map view fails to load', async () => {
 
   fireEvent(getMapView(), 'loadError');
 
-  expect(screen.getByText(/^The map couldn’t be drawn/)).toBeOnTheScreen();
+  expect(screen.getByText(/^The map couldn’t be shown/)).toBeOnTheScreen();
   expect(getRowLabels()).toHaveLength(8);
 });
 
@@ -145,7 +145,7 @@ test('keeps the list when the map view throws', async () => {
 
   await openTab('Map');
 
-  expect(screen.getByText(/^The map couldn’t be drawn/)).toBeOnTheScreen();
+  expect(screen.getByText(/^The map couldn’t be shown/)).toBeOnTheScreen();
   expect(getRowLabels()).toHaveLength(8);
 });
 

@@ -15,7 +15,7 @@ test.each([
   expect(buildPolishReminder({ expiryDate }).title).toBe(expectedTitle);
 });
 
-test('says that the shop may be closed when the expiry date is a Sunday', () => {
+test('says that the store may be closed when the expiry date is a Sunday', () => {
   expect(buildPolishReminder({ expiryDate: '2027-01-17' }).body).toBe(
     'Wykorzystaj go do 17.01.2027. To niedziela, więc sklep może być zamknięty.',
   );
