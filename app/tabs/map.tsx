@@ -24,11 +24,14 @@ export function MapScreen() {
   const { t } = useTranslation();
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const { sheetInsets } = useMapLayout();
-  const { cameraTarget, centerOnArea, centerOnMachine } = useMapCamera();
+  const { sheetInsets, halfOpenHeight, mapTopInset } = useMapLayout();
   const results = useMachineResults();
   const status = useAppSelector(selectMapStatus);
   const hasArea = useAppSelector((state) => selectAreaCenter(state) !== null);
+  const [statusPanelHeight, setStatusPanelHeight] = useState(halfOpenHeight);
+  const panelHeight = status === 'results' ? halfOpenHeight : statusPanelHeight;
+  const mapInsets = { top: mapTopInset, bottom: sheetInsets.bottom + panelHeight };
+  const { cameraTarget, centerOnArea, centerOnMachine } = useMapCamera(mapInsets);
   const sheetRef = useRef<MachineSheetMethods>(null);
   const [isCityPickerOpen, setIsCityPickerOpen] = useState(false);
   useMapLifecycle();
@@ -59,6 +62,7 @@ export function MapScreen() {
     <View style={styles.root}>
       <MapCanvas
         cameraTarget={cameraTarget}
+        contentInsets={mapInsets}
         machines={results.machines}
         selectedOsmId={results.selectedOsmId}
         onMarkerPress={showMarkerInList}
@@ -71,7 +75,11 @@ export function MapScreen() {
       {status === 'results' ? (
         <MachineSheet ref={sheetRef} results={results} onRowPress={showRowOnMap} />
       ) : (
-        <StatusPanel status={status} onOpenCityPicker={() => setIsCityPickerOpen(true)} />
+        <StatusPanel
+          status={status}
+          onHeightChange={setStatusPanelHeight}
+          onOpenCityPicker={() => setIsCityPickerOpen(true)}
+        />
       )}
       <View style={[styles.tabBarBackdrop, { height: sheetInsets.bottom }]} />
       <ModalSheet

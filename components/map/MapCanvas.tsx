@@ -13,7 +13,7 @@ import type { MachineMapViewProps } from '@/types/services/machineMapView';
 
 type MapCanvasProps = Pick<
   MachineMapViewProps,
-  'cameraTarget' | 'machines' | 'selectedOsmId' | 'onMarkerPress'
+  'cameraTarget' | 'contentInsets' | 'machines' | 'selectedOsmId' | 'onMarkerPress'
 >;
 
 class MapErrorBoundary extends Component<{ onError: () => void; children: ReactNode }> {
@@ -36,19 +36,24 @@ class MapErrorBoundary extends Component<{ onError: () => void; children: ReactN
 export function MapCanvas(viewProps: MapCanvasProps) {
   const { t } = useTranslation();
   const { MachineMapView } = useServices();
-  const { mapInsets, sheetInsets } = useMapLayout();
+  const { sheetInsets } = useMapLayout();
   const colorScheme = use(ColorSchemeContext);
   const userPosition = useAppSelector(selectUserPosition);
   const [hasFailed, setHasFailed] = useState(false);
 
   if (hasFailed) {
     return (
-      <View style={[styles.failureArea, { top: sheetInsets.top, bottom: mapInsets.bottom }]}>
+      <View
+        style={[
+          styles.failureArea,
+          { top: sheetInsets.top, bottom: viewProps.contentInsets.bottom },
+        ]}
+      >
         <NoticeBox
           tone="neutral"
           icon="layers-clear"
           message={t('map.viewFailure')}
-          action={{ label: t('map.retry'), onPress: () => setHasFailed(false) }}
+          action={{ label: t('common.retryShort'), onPress: () => setHasFailed(false) }}
         />
       </View>
     );
@@ -59,7 +64,6 @@ export function MapCanvas(viewProps: MapCanvasProps) {
       <MachineMapView
         {...viewProps}
         colorScheme={colorScheme}
-        contentInsets={mapInsets}
         userPosition={userPosition}
         onLoadError={() => setHasFailed(true)}
       />

@@ -1,5 +1,6 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, ScrollView, View } from 'react-native';
+import { ActivityIndicator, ScrollView, View, type LayoutChangeEvent } from 'react-native';
 
 import { SheetHeaderFrame } from '@/components/map/SheetHeaderFrame';
 import { StatusAction } from '@/components/map/StatusAction';
@@ -31,29 +32,35 @@ const STATUS_ICONS: Record<NoResultsStatus, IconName | null> = {
 
 interface StatusPanelProps {
   status: NoResultsStatus;
+  onHeightChange: (height: number) => void;
   onOpenCityPicker: () => void;
 }
 
 /** Takes the place of the list, says why, and offers the next step. */
-export function StatusPanel({ status, onOpenCityPicker }: StatusPanelProps) {
+export function StatusPanel({ status, onHeightChange, onOpenCityPicker }: StatusPanelProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const palette = usePalette();
-  const { sheetInsets, halfOpenHeight } = useMapLayout();
+  const { sheetInsets, halfOpenHeight, maxFittingPanelHeight } = useMapLayout();
+  const [isMarkHidden, setIsMarkHidden] = useState(false);
   const isTabVisible = useAppSelector((state) => state.machines.isTabVisible);
   const icon = STATUS_ICONS[status];
   const title = t(`map.status.${status}.title`);
   useAnnouncement(isTabVisible ? title : undefined);
 
+  function measurePanel({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    if (layout.height > maxFittingPanelHeight) setIsMarkHidden(true);
+    onHeightChange(Math.round(layout.height));
+  }
+
   return (
     <View style={[styles.root, sheetInsets]}>
-      <View style={[styles.panel, { minHeight: halfOpenHeight }]}>
+      <View style={[styles.panel, { minHeight: halfOpenHeight }]} onLayout={measurePanel}>
         <SheetHeaderFrame />
         <ScrollView style={styles.scrollView} contentContainerStyle={styles.body}>
           <View style={styles.explanation}>
-            {icon ? (
-              <CapMark size={MARK_SIZE} icon={icon} />
-            ) : (
+            {icon && !isMarkHidden && <CapMark size={MARK_SIZE} icon={icon} />}
+            {!icon && (
               <ActivityIndicator size="large" color={palette.primary} style={styles.spinner} />
             )}
             <AppText isCentered role="heading" variant="sheetTitle">

@@ -1,26 +1,29 @@
 import { useState } from 'react';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { SEARCH_RADIUS_METERS } from '@/constants/machineSearch';
 import { isBeyondRefreshDistance } from '@/domain/map/cachePolicy';
+import { getCountryTarget } from '@/domain/map/style/mapCamera';
 import { useAppSelector } from '@/hooks/use-store';
 import { selectAreaCenter } from '@/store/machines/resultSelectors';
 import type { Coordinates } from '@/types/coordinates';
-import type { MapCameraTarget } from '@/types/services/machineMapView';
+import type { MachineMapViewProps } from '@/types/services/machineMapView';
 
-const POLAND_TARGET: MapCameraTarget = { center: { lat: 52, lon: 19.14 }, radiusMeters: 360_000 };
 const MACHINE_RADIUS_METERS = 1500;
 
-export function useMapCamera() {
+export function useMapCamera(contentInsets: MachineMapViewProps['contentInsets']) {
+  const unobscuredHeight = useSafeAreaFrame().height - contentInsets.top - contentInsets.bottom;
   const areaCenter = useAppSelector(selectAreaCenter);
   const areaTarget = areaCenter
     ? { center: areaCenter, radiusMeters: SEARCH_RADIUS_METERS }
-    : POLAND_TARGET;
+    : getCountryTarget(unobscuredHeight);
   const [cameraTarget, setCameraTarget] = useState(areaTarget);
-  const [previousAreaCenter, setPreviousAreaCenter] = useState(areaTarget.center);
+  const [previousFit, setPreviousFit] = useState({ center: areaTarget.center, unobscuredHeight });
 
   // A small position update must not undo the user's panning and zooming.
-  if (isBeyondRefreshDistance(previousAreaCenter, areaTarget.center)) {
-    setPreviousAreaCenter(areaTarget.center);
+  const hasAreaMoved = isBeyondRefreshDistance(previousFit.center, areaTarget.center);
+  if (hasAreaMoved || unobscuredHeight !== previousFit.unobscuredHeight) {
+    setPreviousFit({ center: areaTarget.center, unobscuredHeight });
     setCameraTarget(areaTarget);
   }
 

@@ -5,12 +5,16 @@ import { useScreenInsets } from '@/hooks/ui/use-screen-insets';
 
 const TITLE_ROW_HEIGHT = 80;
 const HALF_OPEN_RATIO = 0.6;
+// The height of Poland at the lowest zoom level.
+const COUNTRY_HEIGHT = 216;
 
 interface MapLayout {
   /** The sheet stays below the title row and above the tab bar. */
   sheetInsets: { top: number; bottom: number };
   halfOpenHeight: number;
-  mapInsets: { top: number; bottom: number };
+  /** A taller panel leaves too little of the map for the whole country. */
+  maxFittingPanelHeight: number;
+  mapTopInset: number;
 }
 
 export function useMapLayout(): MapLayout {
@@ -22,6 +26,7 @@ export function useMapLayout(): MapLayout {
   return {
     sheetInsets,
     halfOpenHeight,
-    mapInsets: { top: top + SPACING.xl, bottom: sheetInsets.bottom + halfOpenHeight },
+    maxFittingPanelHeight: height - top - COUNTRY_HEIGHT - sheetInsets.bottom,
+    mapTopInset: top + SPACING.xl,
   };
 }

@@ -9,6 +9,11 @@ export const CAMERA_ANIMATION_MS = 500;
 /** Leaves room for a marker or a label on the edge of the target circle. */
 const EDGE_PADDING = 16;
 
+const COUNTRY_CENTER = { lat: 52, lon: 19.14 };
+const COUNTRY_RADIUS_METERS = 360_000;
+/** The scale at MIN_CAMERA_ZOOM and the latitude of COUNTRY_CENTER. */
+const MAX_METERS_PER_DP = 3000;
+
 export interface CameraFit {
   bounds: [west: number, south: number, east: number, north: number];
   padding: { top: number; right: number; bottom: number; left: number };
@@ -30,4 +35,10 @@ export function getCameraFit(
       left: EDGE_PADDING,
     },
   };
+}
+
+/** The radius is limited because MapLibre shifts a target that needs less than MIN_CAMERA_ZOOM. */
+export function getCountryTarget(unobscuredHeight: number): MapCameraTarget {
+  const maxRadiusMeters = Math.max(1, unobscuredHeight / 2 - EDGE_PADDING) * MAX_METERS_PER_DP;
+  return { center: COUNTRY_CENTER, radiusMeters: Math.min(COUNTRY_RADIUS_METERS, maxRadiusMeters) };
 }

@@ -1,4 +1,4 @@
-import { getCameraFit } from '@/domain/map/style/mapCamera';
+import { getCameraFit, getCountryTarget } from '@/domain/map/style/mapCamera';
 
 const CAMERA_TARGET = { center: { lat: 60, lon: 20 }, radiusMeters: 11_119.5 };
 
@@ -13,3 +13,13 @@ test('the padding keeps the target clear of the obscured areas', () => {
 
   expect(padding).toEqual({ top: 63, right: 16, bottom: 416, left: 16 });
 });
+
+test.each([
+  { unobscuredHeight: 400, expectedRadiusMeters: 360_000 },
+  { unobscuredHeight: 192, expectedRadiusMeters: 240_000 },
+])(
+  'the country target for $unobscuredHeight dp has a radius of $expectedRadiusMeters m',
+  ({ unobscuredHeight, expectedRadiusMeters }) => {
+    expect(getCountryTarget(unobscuredHeight).radiusMeters).toBe(expectedRadiusMeters);
+  },
+);
