@@ -46,11 +46,9 @@ export function PhotoReadScreen() {
 
   return (
     <StackScreen title={t('capture.photo.title')}>
-      {state.step === 'unavailable' && (
-        <NoticeBox tone="danger" message={t('capture.photo.unavailable')} />
-      )}
       <PhotoSourcePrompt
         isUnreadable={state.step === 'unreadable'}
+        isUnavailable={state.step === 'unavailable'}
         onTakePress={showCamera}
         onPickPress={readPickedPhoto}
       />

@@ -9,12 +9,12 @@ import { useServices } from '@/hooks/use-services';
 import type { StackRouteProps } from '@/types/navigation';
 
 export function ScanScreen({ route, navigation }: StackRouteProps<'Scan'>) {
-  const formRouteKey = route.params?.formRouteKey;
   const { t } = useTranslation();
   const { ScannerView } = useServices().camera;
-  const { processBarcode, errorReason, duplicateCoupon, resumeScanning } =
-    useBarcodeScan(formRouteKey);
-  const alternatives = <ScanAlternatives hasOpenForm={formRouteKey !== undefined} />;
+  const { processBarcode, errorReason, duplicateCoupon, resumeScanning } = useBarcodeScan(
+    route.params,
+  );
+  const alternatives = <ScanAlternatives hasOpenForm={route.params?.formRouteKey !== undefined} />;
 
   return (
     <>

@@ -12,10 +12,16 @@ export type TabParamList = {
   Settings: undefined;
 };
 
+export interface ScanParams {
+  /** The scan becomes the `scannedBarcode` param of this route, and opens no new form. */
+  formRouteKey?: string;
+  /** The code that was just saved. Its voucher is usually still in front of the camera. */
+  ignoredCode?: string | null;
+}
+
 export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  /** With `formRouteKey`, the scan becomes the `scannedBarcode` param of that route. */
-  Scan: { formRouteKey: string } | undefined;
+  Scan: ScanParams | undefined;
   PhotoRead: undefined;
   /** Without `capture`, the form is empty for manual entry. */
   AddCoupon: { capture?: VoucherCapture; scannedBarcode?: Barcode } | undefined;

@@ -1,6 +1,5 @@
-import { useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/controls/IconButton';
 import { SegmentedControl } from '@/components/ui/controls/SegmentedControl';
@@ -13,7 +12,6 @@ import { describeFieldsReadFromCode } from '@/domain/couponForm/formMessages';
 import { changeCode } from '@/domain/couponForm/formSuggestions';
 import type { CouponFieldProps } from '@/hooks/couponForm/use-coupon-form';
 import { useFormEnvironment } from '@/hooks/couponForm/use-form-environment';
-import { useStackNavigation } from '@/hooks/use-stack-navigation';
 import { BARCODE_FORMATS } from '@/types/barcode';
 
 const FORMAT_OPTIONS = BARCODE_FORMATS.map((value) => ({
@@ -24,12 +22,17 @@ const FORMAT_OPTIONS = BARCODE_FORMATS.map((value) => ({
 interface CodeFieldProps extends CouponFieldProps {
   /** The code that the notice at the top of the form already describes. */
   capturedCode: string | null;
+  onScanPress: () => void;
 }
 
-export function CodeField({ control, values, updateValues, capturedCode }: CodeFieldProps) {
+export function CodeField({
+  control,
+  values,
+  updateValues,
+  capturedCode,
+  onScanPress,
+}: CodeFieldProps) {
   const { t } = useTranslation();
-  const navigation = useStackNavigation();
-  const route = useRoute();
   const environment = useFormEnvironment();
   const hasCode = values.codeText !== '';
   const isCapturedCode = getCodeFields(values).code === capturedCode;
@@ -39,11 +42,6 @@ export function CodeField({ control, values, updateValues, capturedCode }: CodeF
     updateValues((current) =>
       changeCode(current, getTypedCodeValues(current, codeText), environment),
     );
-  }
-
-  function openScanner() {
-    Keyboard.dismiss();
-    navigation.push('Scan', { formRouteKey: route.key });
   }
 
   return (
@@ -66,7 +64,7 @@ export function CodeField({ control, values, updateValues, capturedCode }: CodeF
           <IconButton
             icon="qr-code-scanner"
             label={t('couponForm.scanCode')}
-            onPress={openScanner}
+            onPress={onScanPress}
           />
         }
       />

@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useFormState, type FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -6,13 +7,14 @@ import { Keyboard, View } from 'react-native';
 import { AmountField } from '@/components/couponForm/AmountField';
 import { CodeField } from '@/components/couponForm/CodeField';
 import { NotesField } from '@/components/couponForm/NotesField';
+import { PhotoCodeNotice } from '@/components/couponForm/PhotoCodeNotice';
 import { SaveButtons } from '@/components/couponForm/SaveButtons';
 import { StoreFields } from '@/components/couponForm/StoreFields';
 import { ValidityFields } from '@/components/couponForm/ValidityFields';
 import { NoticeBox } from '@/components/ui/feedback/NoticeBox';
 import { StackScreen } from '@/components/ui/layout/StackScreen';
 import { ConfirmSheet } from '@/components/ui/sheets/ConfirmSheet';
-import { getCodeValues } from '@/domain/couponForm/codeValues';
+import { getCodeFields, getCodeValues } from '@/domain/couponForm/codeValues';
 import { INPUT_NAMES } from '@/domain/couponForm/formErrors';
 import { describeCapture } from '@/domain/couponForm/formMessages';
 import { changeCode } from '@/domain/couponForm/formSuggestions';
@@ -23,6 +25,7 @@ import { useFormEnvironment } from '@/hooks/couponForm/use-form-environment';
 import { useRevealInput } from '@/hooks/couponForm/use-reveal-input';
 import { useSaveCoupon } from '@/hooks/couponForm/use-save-coupon';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
+import { useStaleToastDismissal } from '@/hooks/use-stale-toast-dismissal';
 import type { Barcode } from '@/types/barcode';
 import type { VoucherCapture } from '@/types/voucherCapture';
 
@@ -44,6 +47,7 @@ export function CouponEditor({
 }: CouponEditorProps) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
+  const route = useRoute();
   const environment = useFormEnvironment();
   const { form, fieldProps } = useCouponForm(initialValues, editedCouponId);
   const { isDirty } = useFormState({ control: form.control });
@@ -52,6 +56,10 @@ export function CouponEditor({
   const isSavedRef = useRef(false);
   const discardPrompt = useDiscardPrompt(isDirty || capture !== undefined, isSavedRef);
   const mode = editedCouponId ? 'edit' : 'add';
+  const hasCapturedCode =
+    !scannedBarcode && getCodeFields(fieldProps.values).code === capture?.suggestion.code;
+  // The previous coupon's "Added" toast would suggest that this one is saved.
+  useStaleToastDismissal();
 
   const applyScannedBarcode = useEffectEvent((barcode: Barcode) => {
     fieldProps.updateValues((values) => changeCode(values, getCodeValues(barcode), environment));
@@ -61,6 +69,11 @@ export function CouponEditor({
   useEffect(() => {
     if (scannedBarcode) applyScannedBarcode(scannedBarcode);
   }, [scannedBarcode]);
+
+  function openScanner() {
+    Keyboard.dismiss();
+    navigation.push('Scan', { formRouteKey: route.key });
+  }
 
   function revealFirstError(errors: FieldErrors<CouponFormValues>) {
     const inputName = INPUT_NAMES.find((name) => errors[name]);
@@ -75,7 +88,7 @@ export function CouponEditor({
       isSavedRef.current = true;
       Keyboard.dismiss();
       const statusFilter = saveCoupon(fields)?.status ?? 'active';
-      if (nextScreen === 'Scan') navigation.replace('Scan');
+      if (nextScreen === 'Scan') navigation.replace('Scan', { ignoredCode: fields.code });
       else navigation.popTo('Tabs', { screen: 'Wallet', params: { statusFilter } });
     }, revealFirstError)();
   }
@@ -92,6 +105,9 @@ export function CouponEditor({
       }
     >
       {capture && <NoticeBox {...describeCapture(capture, t)} />}
+      {capture && hasCapturedCode && (
+        <PhotoCodeNotice capture={capture} onScanPress={openScanner} />
+      )}
       <View ref={createSectionRef('networkId', 'customStore')} collapsable={false}>
         <StoreFields {...fieldProps} />
       </View>
@@ -102,7 +118,11 @@ export function CouponEditor({
         <ValidityFields {...fieldProps} isCaptured={capture !== undefined} />
       </View>
       <View ref={createSectionRef('codeText')} collapsable={false}>
-        <CodeField {...fieldProps} capturedCode={capture?.suggestion.code ?? null} />
+        <CodeField
+          {...fieldProps}
+          capturedCode={capture?.suggestion.code ?? null}
+          onScanPress={openScanner}
+        />
       </View>
       <View ref={createSectionRef('notes')} collapsable={false}>
         <NotesField {...fieldProps} />

@@ -52,7 +52,8 @@ export function DateField({ control, name, hint, maximumDate, onPick }: DateFiel
       hint={hint}
       errorMessage={error?.message}
       // The date, and not the longer hint, decides whether two fields share a row.
-      style={[styles.root, { flexBasis: WIDTH_WITHOUT_TEXT + textWidth }]}
+      // Yoga keeps the first flexBasis of a mounted view, so this sets width.
+      style={[styles.root, { width: WIDTH_WITHOUT_TEXT + textWidth }]}
     >
       <TouchTarget
         label={`${label}, ${dateText}`}

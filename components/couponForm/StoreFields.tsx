@@ -2,8 +2,8 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { CustomStoreField } from '@/components/couponForm/CustomStoreField';
 import { ChoiceChip } from '@/components/ui/controls/ChoiceChip';
-import { ControlledTextField } from '@/components/ui/form/ControlledTextField';
 import { LabeledField } from '@/components/ui/form/LabeledField';
 import { SPACING } from '@/constants/layout';
 import { NETWORK_NAMES } from '@/constants/networks';
@@ -33,17 +33,7 @@ export function StoreFields({ control, values, updateValues }: CouponFieldProps)
         </View>
       </LabeledField>
       {values.networkId === 'other' && (
-        <ControlledTextField
-          control={control}
-          name="customStore"
-          label={t('couponForm.customStore')}
-          placeholder={t('couponForm.customStorePlaceholder')}
-          autoFocus={values.customStore === ''}
-          autoCapitalize="words"
-          autoCorrect={false}
-          returnKeyType="done"
-          onChangeText={() => updateValues(() => ({ storeSource: 'user' }))}
-        />
+        <CustomStoreField control={control} values={values} updateValues={updateValues} />
       )}
     </View>
   );

@@ -77,3 +77,22 @@ test('captures Photo read', async ({ page, t, launchScenario, pressButton, saveS
   await pressButton(t('capture.photo.pick'));
   await saveScreenshot('photo-result-partial');
 });
+
+test('captures a code that was read from its digits', async ({
+  page,
+  t,
+  launchScenario,
+  pressButton,
+  saveScreenshot,
+}) => {
+  await launchScenario('empty');
+  await page.evaluate(() => {
+    const { content } = window.kapselServices.photoReader;
+    content.textLines.push(content.barcodes.pop().code);
+  });
+  await pressButton(t('common.addMenu.title'));
+  await pressButton(t('common.addMenu.photo'));
+  await pressButton(t('capture.photo.pick'));
+  await page.getByRole('heading', { name: t('couponForm.title.add') }).waitFor();
+  await saveScreenshot('photo-result-unverified-code');
+});

@@ -9,13 +9,13 @@ import { useStackNavigation } from '@/hooks/use-stack-navigation';
 import { useAppSelector } from '@/hooks/use-store';
 import { selectToday } from '@/store/selectors';
 import type { Barcode } from '@/types/barcode';
+import type { ScanParams } from '@/types/navigation';
 
-/** A dismissed duplicate is ignored until it has been out of view for this long. */
+/** A saved or dismissed code is ignored until it has been out of view for this long. */
 const RESCAN_DELAY_MS = 2000;
 const ERROR_DURATION_MS = 4000;
 
-/** With `formRouteKey`, a scan returns to that form. Otherwise it opens a new form. */
-export function useBarcodeScan(formRouteKey: string | undefined) {
+export function useBarcodeScan({ formRouteKey, ignoredCode = null }: ScanParams = {}) {
   const navigation = useStackNavigation();
   const { hapticFeedback } = useServices();
   const today = useAppSelector(selectToday);
@@ -23,7 +23,11 @@ export function useBarcodeScan(formRouteKey: string | undefined) {
   const [errorReason, setErrorReason] = useState<CouponErrorReason | null>(null);
   // The camera repeats its callback faster than state updates render.
   const isLockedRef = useRef(false);
-  const dismissedScanRef = useRef<{ code: string | null; lastSeenMs: number } | null>(null);
+  const ignoredScanRef = useRef<{ code: string | null; lastSeenMs: number } | null>(null);
+
+  useEffect(() => {
+    ignoredScanRef.current = { code: ignoredCode, lastSeenMs: Date.now() };
+  }, [ignoredCode]);
 
   useEffect(() => {
     if (!errorReason) return;
@@ -47,12 +51,9 @@ export function useBarcodeScan(formRouteKey: string | undefined) {
   function processBarcode(barcode: Barcode) {
     if (isLockedRef.current) return;
     const nowMs = Date.now();
-    const dismissedScan = dismissedScanRef.current;
-    if (
-      barcode.code === dismissedScan?.code &&
-      nowMs - dismissedScan.lastSeenMs < RESCAN_DELAY_MS
-    ) {
-      dismissedScan.lastSeenMs = nowMs;
+    const ignoredScan = ignoredScanRef.current;
+    if (barcode.code === ignoredScan?.code && nowMs - ignoredScan.lastSeenMs < RESCAN_DELAY_MS) {
+      ignoredScan.lastSeenMs = nowMs;
       return;
     }
     const codeErrorReason = findCodeError(barcode);
@@ -61,7 +62,7 @@ export function useBarcodeScan(formRouteKey: string | undefined) {
   }
 
   function resumeScanning() {
-    dismissedScanRef.current = { code: duplicateCoupon?.code ?? null, lastSeenMs: Date.now() };
+    ignoredScanRef.current = { code: duplicateCoupon?.code ?? null, lastSeenMs: Date.now() };
     isLockedRef.current = false;
     dismissDuplicate();
   }

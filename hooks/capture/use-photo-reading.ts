@@ -1,7 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { isEmptySuggestion } from '@/domain/capture/captureResult';
-import { suggestCouponFields } from '@/domain/voucher/suggestCouponFields';
+import { convertPhotoToCapture } from '@/domain/capture/captureResult';
 import { useServices } from '@/hooks/use-services';
 import { useAppSelector } from '@/hooks/use-store';
 import { selectToday } from '@/store/selectors';
@@ -35,14 +34,14 @@ export function usePhotoReading(onCapture: (capture: VoucherCapture) => void) {
   );
 
   function applyContent(content: PhotoContent | null) {
-    const suggestion = content && suggestCouponFields({ ...content, today });
-    if (!suggestion || isEmptySuggestion(suggestion)) {
+    const capture = content && convertPhotoToCapture(content, today);
+    if (!capture) {
       setState({ step: 'unreadable' });
       return;
     }
     hapticFeedback.signalSuccess();
     setState({ step: 'idle' });
-    onCapture({ source: 'photo', suggestion });
+    onCapture(capture);
   }
 
   async function runRequest(request: symbol, obtainPhoto: () => Promise<string | null>) {

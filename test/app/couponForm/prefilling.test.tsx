@@ -89,3 +89,13 @@ test('reports a duplicate as soon as it is scanned into the form', async () => {
 
   expect(screen.getByRole('alert')).toHaveTextContent(/You already have a coupon/);
 });
+
+test('fills in a custom store from an earlier coupon with one press', async () => {
+  await renderApp({ coupons: [createCoupon({ networkId: 'other', customStore: 'Społem' })] });
+  await startAddingCoupon('Manual');
+  await selectOption('Other');
+
+  await selectOption('Społem');
+
+  expect(screen.getByLabelText('Store name')).toHaveDisplayValue('Społem');
+});
