@@ -16,15 +16,15 @@ interface TillFooterProps {
 /** Undo is a link and not a toast, because a toast would cover the next coupon's code. */
 export function TillFooter({ pages, onClose, onOpenHelp }: TillFooterProps) {
   const { t } = useTranslation();
-  const { currentCoupon, redeemedIds, undoCouponRedemption } = pages;
+  const { currentCoupon, lastRedeemedId, undoCouponRedemption } = pages;
   const isCurrentRedeemed = currentCoupon.status === 'redeemed';
-  const undoableId = isCurrentRedeemed ? currentCoupon.id : redeemedIds.at(-1);
+  const undoableId = isCurrentRedeemed ? currentCoupon.id : lastRedeemedId;
 
   return (
     <View style={styles.root}>
       <TillMainAction pages={pages} onClose={onClose} />
       <View style={styles.linkRow}>
-        {undoableId !== undefined && (
+        {undoableId !== null && (
           <View style={styles.linkSlot}>
             <TextLink
               label={t(isCurrentRedeemed ? 'couponDetail.undoRedeem' : 'till.undoPrevious')}

@@ -10,6 +10,7 @@ import { useTillCode } from '@/hooks/till/use-till-code';
 import { useTillPages } from '@/hooks/till/use-till-pages';
 import { createStylesHook } from '@/hooks/ui/use-palette';
 import { useScreenInsets } from '@/hooks/ui/use-screen-insets';
+import { useStaleToastDismissal } from '@/hooks/use-stale-toast-dismissal';
 import type { Coupon } from '@/types/coupon';
 
 interface TillViewProps {
@@ -23,6 +24,7 @@ export function TillView({ openedCoupon, onClose }: TillViewProps) {
   const pages = useTillPages(openedCoupon);
   const code = useTillCode(pages.currentCoupon);
   const [isHelpOpen, setIsHelpOpen] = useState(false);
+  useStaleToastDismissal();
 
   return (
     // The touch target of the footer's link supplies the rest of the bottom inset.

@@ -21,6 +21,8 @@ const EMPTY_LAYOUT: TillCodeLayout = { drawing: null, isRotated: false, canRotat
 
 // The fraction of the window height between the header and the footer, until it is measured.
 const ESTIMATED_HEIGHT_RATIO = 0.7;
+// Font sizes derive from the height, and Android throws for a font size of 0.
+const MIN_AREA_HEIGHT = 200;
 
 export interface TillCode {
   barcode: Barcode | null;
@@ -50,7 +52,8 @@ export function useTillCode(coupon: Coupon): TillCode {
     layout,
     options,
     areaHeight,
-    measureArea: (event) => setAreaHeight(event.nativeEvent.layout.height),
+    measureArea: (event) =>
+      setAreaHeight(Math.max(MIN_AREA_HEIGHT, event.nativeEvent.layout.height)),
     toggleOption: (optionName) => setOptions({ ...options, [optionName]: !options[optionName] }),
     toggleLeadingFnc1: () =>
       dispatch(editCoupon(coupon.id, { hasLeadingFnc1: !coupon.hasLeadingFnc1 })),

@@ -16,8 +16,10 @@ export interface TillPages {
   pageIndex: number;
   currentCoupon: Coupon;
   nextActiveCouponId: string | undefined;
-  /** The ids of the coupons redeemed since Till view opened, in order. */
+  /** The ids of the coupons redeemed since Till view opened. */
   redeemedIds: string[];
+  /** Null after an undo, so that a double tap on the undo link reverts one redemption. */
+  lastRedeemedId: string | null;
   /** True from a redemption until the next coupon is shown. */
   isConfirming: boolean;
   showCoupon: (couponId: string) => void;
@@ -35,6 +37,7 @@ export function useTillPages(openedCoupon: Coupon): TillPages {
   const [couponIds] = useState(() => listTillCouponIds(openedCoupon, activeCoupons));
   const [currentId, setCurrentId] = useState(openedCoupon.id);
   const [redeemedIds, setRedeemedIds] = useState<string[]>([]);
+  const [lastRedeemedId, setLastRedeemedId] = useState<string | null>(null);
   const [isConfirming, setIsConfirming] = useState(false);
 
   const pageCoupons = findCouponsByIds(coupons, couponIds);
@@ -67,12 +70,14 @@ export function useTillPages(openedCoupon: Coupon): TillPages {
     dispatch(redeemCoupon(currentCoupon.id));
     hapticFeedback.signalSuccess();
     setRedeemedIds([...redeemedIds, currentCoupon.id]);
+    setLastRedeemedId(currentCoupon.id);
     setIsConfirming(true);
   }
 
   function undoCouponRedemption(couponId: string) {
     dispatch(undoRedemption(couponId));
     setRedeemedIds(redeemedIds.filter((redeemedId) => redeemedId !== couponId));
+    setLastRedeemedId(null);
     showCoupon(couponId);
   }
 
@@ -82,6 +87,7 @@ export function useTillPages(openedCoupon: Coupon): TillPages {
     currentCoupon,
     nextActiveCouponId,
     redeemedIds,
+    lastRedeemedId,
     isConfirming,
     showCoupon,
     turnPage,

@@ -112,6 +112,16 @@ test('Undo previous reactivates the last redeemed coupon and shows it', async ()
   expect(screen.getByText(/^Coupon 1 of 2/)).toBeOnTheScreen();
 });
 
+test('Undo previous disappears after one use, so a double tap reverts one coupon', async () => {
+  await renderTill([...COUPONS, createCoupon()]);
+  await redeemCurrentCoupon();
+  await redeemCurrentCoupon();
+
+  await pressButton('Undo previous');
+
+  expect(screen.queryByRole('button', { name: /^Undo/ })).toBeNull();
+});
+
 test('an undo during the confirmation stays on the same coupon', async () => {
   await renderTill(COUPONS);
   await pressButton('Redeemed?');
