@@ -1,5 +1,4 @@
 import { nanoid } from 'nanoid';
-import { TextInput } from 'react-native';
 
 import { BrowserDateTimeDialog } from '@/dev/browser/BrowserDateTimeDialog';
 import { browserFileExchange } from '@/dev/browser/browserFileExchange';
@@ -7,21 +6,14 @@ import { BrowserMapView } from '@/dev/browser/BrowserMapView';
 import { browserOperatingSystem } from '@/dev/browser/browserOperatingSystem';
 import { browserPdfPrinter } from '@/dev/browser/browserPdfPrinter';
 import { browserViewCapturer } from '@/dev/browser/browserViewCapturer';
+import { emulatePhone } from '@/dev/browser/emulatePhone';
 import { createDevStorage } from '@/dev/createDevStorage';
 import { createFakeHardware } from '@/dev/fakes/fakeHardware';
 import { getScenario } from '@/dev/scenarios';
 import type { Services } from '@/types/services/services';
 
 export async function createBrowserServices(): Promise<Services> {
-  // react-native-web lacks this React Native API.
-  Object.assign(TextInput.State, {
-    currentlyFocusedInput: () => document.querySelector('input:focus, textarea:focus'),
-  });
-  // On a phone, a multiline TextInput grows with its text.
-  document.head.insertAdjacentHTML(
-    'beforeend',
-    '<style>textarea { field-sizing: content }</style>',
-  );
+  emulatePhone();
 
   const scenarioName = new URLSearchParams(window.location.search).get('scenario') ?? undefined;
   const services: Services = {
