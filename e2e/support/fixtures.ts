@@ -25,9 +25,10 @@ export const test = baseTest.extend({
 
   t: ({ locale }, provideFixture) => provideFixture(getTranslator(locale)),
 
+  /** Without `scenarioName`, the app uses the browser's persistent storage. */
   launchScenario: ({ page }, provideFixture) =>
     provideFixture(async (scenarioName) => {
-      await page.goto(`/?scenario=${scenarioName}`);
+      await page.goto(scenarioName ? `/?scenario=${scenarioName}` : '/');
       await page.getByRole('button').first().waitFor({ timeout: LAUNCH_TIMEOUT_MS });
     }),
 
