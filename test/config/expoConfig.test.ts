@@ -1,5 +1,6 @@
 import { execSync } from 'node:child_process';
 
+import { PALETTES } from '@/constants/palettes';
 import englishStrings from '@/locales/native/en.json';
 import polishStrings from '@/locales/native/pl.json';
 
@@ -11,6 +12,7 @@ function runJsonCommand(command) {
 const { android, ios } = runJsonCommand('expo config --type introspect')._internal.modResults;
 const { manifest } = android.manifest;
 const [application] = manifest.application;
+const appTheme = android.styles.resources.style.find(({ $ }) => $.name === 'AppTheme');
 
 function listPermissions({ isRemoved }) {
   return manifest['uses-permission']
@@ -21,6 +23,10 @@ function listPermissions({ isRemoved }) {
 
 function getGradleProperty(name) {
   return android.gradleProperties.find(({ key }) => key === name).value;
+}
+
+function getResourceValue(resources, name) {
+  return resources.find(({ $ }) => $.name === name)._;
 }
 
 test('requests only the documented Android permissions', () => {
@@ -67,6 +73,28 @@ test("adds Notifee's local Maven repository", () => {
   expect(getGradleProperty('android.extraMavenRepos')).toContain(
     '@notifee/react-native/android/libs',
   );
+});
+
+test("disables Android's Force Dark, which inverts barcodes", () => {
+  expect(getResourceValue(appTheme.item, 'android:forceDarkAllowed')).toBe('false');
+});
+
+test.each([
+  ['light', android.colors],
+  ['dark', android.colorsNight],
+])("applies the %s accent colour to Android's own controls", (colorScheme, { resources }) => {
+  const colorName = getResourceValue(appTheme.item, 'colorAccent').replace('@color/', '');
+
+  expect(getResourceValue(resources.color, colorName)).toBe(PALETTES[colorScheme].accent);
+});
+
+test("declares the usage description that the share sheet's Save Image requires", () => {
+  expect(ios.infoPlist.NSPhotoLibraryAddUsageDescription).toEqual(expect.any(String));
+});
+
+// expo-location always links Core Motion.
+test('declares the motion usage description that App Store Connect requires', () => {
+  expect(ios.infoPlist.NSMotionUsageDescription).toEqual(expect.any(String));
 });
 
 test('declares exactly the iOS usage descriptions of the English locale', () => {
