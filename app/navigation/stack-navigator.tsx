@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
@@ -12,6 +11,7 @@ import { RecoveryScreen } from '@/app/recovery';
 import { ScanScreen } from '@/app/scan';
 import { ShareCardScreen } from '@/app/share-card';
 import { TillScreen } from '@/app/till';
+import { SheetHost } from '@/components/ui/sheets/SheetHost';
 import { usePalette } from '@/hooks/ui/use-palette';
 import type { StackParamList } from '@/types/navigation';
 
@@ -28,7 +28,7 @@ export function StackNavigator({ isStateUnreadable }: StackNavigatorProps) {
       documentTitle={{ enabled: false }}
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}
     >
-      <BottomSheetModalProvider>
+      <SheetHost>
         <Navigator screenOptions={{ headerShown: false }}>
           {isStateUnreadable ? (
             <Screen name="Recovery" component={RecoveryScreen} />
@@ -49,7 +49,7 @@ export function StackNavigator({ isStateUnreadable }: StackNavigatorProps) {
             </>
           )}
         </Navigator>
-      </BottomSheetModalProvider>
+      </SheetHost>
     </NavigationContainer>
   );
 }

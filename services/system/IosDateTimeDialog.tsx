@@ -67,7 +67,7 @@ export function IosDateTimeDialog({
       <View style={[styles.fill, { backgroundColor: palette.scrim }]}>
         <Pressable accessible={false} onPress={onClose} style={styles.fill} />
         <View
-          aria-modal
+          accessibilityViewIsModal
           onAccessibilityEscape={onClose}
           style={[
             styles.panel,

@@ -1,18 +1,16 @@
-import {
-  BottomSheetBackdrop,
-  BottomSheetModal,
-  BottomSheetScrollView,
-  type BottomSheetBackdropProps,
-} from '@gorhom/bottom-sheet';
+import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { use, useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/controls/IconButton';
+import { SheetBackdrop, SheetHandle, SheetSurface } from '@/components/ui/sheets/SheetDecoration';
+import { SheetLayer } from '@/components/ui/sheets/SheetHost';
 import { AppText } from '@/components/ui/text/AppText';
-import { RADII, SPACING } from '@/constants/layout';
+import { SPACING } from '@/constants/layout';
+import { useAnnouncement } from '@/hooks/ui/use-announcement';
 import { useBackPress } from '@/hooks/ui/use-back-press';
-import { ColorSchemeContext, createStylesHook } from '@/hooks/ui/use-palette';
+import { ColorSchemeContext, usePalette } from '@/hooks/ui/use-palette';
 import { useScreenInsets } from '@/hooks/ui/use-screen-insets';
 
 interface ModalSheetProps {
@@ -29,57 +27,45 @@ export function ModalSheet({ isOpen, ...sheetProps }: ModalSheetProps) {
   return isOpen ? <PresentedSheet {...sheetProps} /> : null;
 }
 
-function SheetBackdrop(backdropProps: BottomSheetBackdropProps) {
-  return (
-    <BottomSheetBackdrop
-      {...backdropProps}
-      accessible={false}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-    />
-  );
-}
-
-function SheetContainer({ children }: { children?: ReactNode }) {
-  const styles = useStyles();
-  return (
-    <View aria-modal style={styles.modalLayer}>
-      {children}
-    </View>
-  );
-}
-
 function PresentedSheet({ title, onClose, children }: Omit<ModalSheetProps, 'isOpen'>) {
   const { t } = useTranslation();
-  const styles = useStyles();
+  const palette = usePalette();
   const insets = useScreenInsets();
   const colorScheme = use(ColorSchemeContext);
   const modalRef = useRef<BottomSheetModal>(null);
   const isClosingRef = useRef(false);
 
   useEffect(() => {
+    const modal = modalRef.current;
     isClosingRef.current = false;
     Keyboard.dismiss();
-    modalRef.current?.present();
+    modal?.present();
     return () => {
       isClosingRef.current = true;
       Keyboard.dismiss();
+      // An unmount alone leaves the sheet open if its opening animation has not started.
+      modal?.dismiss();
     };
   }, []);
 
   useBackPress(onClose);
+  useAnnouncement(title);
 
   return (
     <BottomSheetModal
       ref={modalRef}
       accessible={false}
+      accessibilityLabel={null}
+      accessibilityRole={null}
       stackBehavior="push"
       keyboardBlurBehavior="restore"
       topInset={insets.top + SPACING.sm}
-      containerComponent={SheetContainer}
+      containerComponent={SheetLayer}
       backdropComponent={SheetBackdrop}
-      backgroundStyle={styles.surface}
-      handleIndicatorStyle={styles.grabber}
+      backgroundComponent={SheetSurface}
+      backgroundStyle={{ backgroundColor: palette.sheet }}
+      handleComponent={SheetHandle}
+      handleIndicatorStyle={[styles.grabber, { backgroundColor: palette.graphicMuted }]}
       onDismiss={() => {
         if (!isClosingRef.current) onClose();
       }}
@@ -108,15 +94,8 @@ function PresentedSheet({ title, onClose, children }: Omit<ModalSheetProps, 'isO
   );
 }
 
-const useStyles = createStylesHook((palette) => ({
-  modalLayer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
-  surface: {
-    borderRadius: RADII.sheet,
-    borderBottomLeftRadius: 0,
-    borderBottomRightRadius: 0,
-    backgroundColor: palette.sheet,
-  },
-  grabber: { width: 40, backgroundColor: palette.graphicMuted },
+const styles = StyleSheet.create({
+  grabber: { width: 40 },
   body: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
   titleRow: {
     flexDirection: 'row',
@@ -125,4 +104,4 @@ const useStyles = createStylesHook((palette) => ({
     marginBottom: -SPACING.xs,
   },
   titleText: { flex: 1 },
-}));
+});
