@@ -1,4 +1,11 @@
-import type { ComponentProps, ComponentType, PropsWithChildren, ReactNode } from 'react';
+import {
+  useEffect,
+  useRef,
+  type ComponentPropsWithRef,
+  type ComponentType,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { SwipeRow } from 'react-native-swipe-list-view';
@@ -14,7 +21,7 @@ const SWIPE_START_DISTANCE = 12;
 
 // The library's type declaration omits `children`.
 const SwipeRowWithChildren = SwipeRow as ComponentType<
-  PropsWithChildren<ComponentProps<typeof SwipeRow>>
+  PropsWithChildren<ComponentPropsWithRef<typeof SwipeRow>>
 >;
 
 interface SwipeToDeleteProps {
@@ -29,19 +36,35 @@ export function SwipeToDelete({ onDelete, onScrollEnabledChange, children }: Swi
   const styles = useStyles();
   const palette = usePalette();
   const { width: windowWidth } = useWindowDimensions();
+  const rowRef = useRef<SwipeRow<unknown>>(null);
+  const isReleasedRef = useRef(false);
+
+  // SwipeRow leaves scrolling disabled when it unmounts during a swipe.
+  useEffect(() => () => onScrollEnabledChange(true), [onScrollEnabledChange]);
+
+  // SwipeRow also runs its action for a touch that the scroll view or the system has cancelled.
+  function deleteIfReleased() {
+    if (isReleasedRef.current) onDelete();
+    else rowRef.current?.closeRow();
+  }
 
   return (
     <SwipeRowWithChildren
+      ref={rowRef}
       disableRightSwipe
       disableHiddenLayoutCalculation
       closeOnRowPress={false}
       directionalDistanceChangeThreshold={SWIPE_START_DISTANCE}
       rightActivationValue={-DELETE_DISTANCE}
       rightActionValue={-windowWidth}
+      // The default halves DELETE_DISTANCE for a row that is dragged back to the right.
+      swipeToClosePercent={0}
       // onRightAction runs when the spring is at rest, which takes a second at the default thresholds.
       restDisplacementThreshold={8}
       restSpeedThreshold={400}
-      onRightAction={onDelete}
+      swipeGestureBegan={() => (isReleasedRef.current = false)}
+      swipeGestureEnded={() => (isReleasedRef.current = true)}
+      onRightAction={deleteIfReleased}
       setScrollEnabled={onScrollEnabledChange}
     >
       <View aria-hidden style={styles.underlay}>
