@@ -11,6 +11,7 @@ import { RecoveryScreen } from '@/app/recovery';
 import { ScanScreen } from '@/app/scan';
 import { ShareCardScreen } from '@/app/share-card';
 import { TillScreen } from '@/app/till';
+import { TransitionGuard } from '@/components/navigation/TransitionGuard';
 import { SheetHost } from '@/components/ui/sheets/SheetHost';
 import { usePalette } from '@/hooks/ui/use-palette';
 import type { StackParamList } from '@/types/navigation';
@@ -29,7 +30,15 @@ export function StackNavigator({ isStateUnreadable }: StackNavigatorProps) {
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}
     >
       <SheetHost>
-        <Navigator screenOptions={{ headerShown: false }}>
+        <Navigator
+          screenOptions={{ headerShown: false }}
+          layout={({ state, children }) => (
+            <>
+              {children}
+              <TransitionGuard key={state.routes[state.index]?.key} />
+            </>
+          )}
+        >
           {isStateUnreadable ? (
             <Screen name="Recovery" component={RecoveryScreen} />
           ) : (
