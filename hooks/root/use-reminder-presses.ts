@@ -1,3 +1,4 @@
+import { useBottomSheetModal } from '@gorhom/bottom-sheet';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
@@ -15,8 +16,11 @@ export function useReminderPresses(): void {
   const navigation = useStackNavigation();
   const store = useStore<RootState>();
   const showToast = useShowToast();
+  const { dismissAll: dismissAllSheets } = useBottomSheetModal();
 
   const openReminderTarget = useEffectEvent((couponId: string | null) => {
+    // An open sheet would cover the target screen.
+    dismissAllSheets();
     const coupon = selectVisibleCoupons(store.getState()).find(({ id }) => id === couponId);
     if (coupon) {
       navigation.navigate('CouponDetail', { couponId: coupon.id });

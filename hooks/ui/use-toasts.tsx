@@ -3,6 +3,8 @@ import { AccessibilityInfo } from 'react-native';
 
 import { UNDO_TIMEOUT_MS } from '@/constants/couponRules';
 
+const MESSAGE_ONLY_DURATION_MS = 2500;
+
 interface ToastContent {
   message: string;
   action?: { label: string; onPress: () => void };
@@ -31,7 +33,7 @@ export function ToastProvider({ children }: ToastProviderProps) {
       setVisibleToasts((toasts) => toasts.filter((toast) => toast.id !== id));
     }
     setVisibleToasts((toasts) => [...toasts, { ...content, id, dismissToast }]);
-    setTimeout(dismissToast, UNDO_TIMEOUT_MS);
+    setTimeout(dismissToast, content.action ? UNDO_TIMEOUT_MS : MESSAGE_ONLY_DURATION_MS);
     AccessibilityInfo.announceForAccessibility(content.message);
   }, []);
 

@@ -25,22 +25,24 @@ export function ToastStack({ bottomOffset }: ToastStackProps) {
     <View style={[styles.root, { bottom: bottomOffset + SPACING.md }]}>
       <SaveFailureNotice />
       {toasts.map(({ id, message, action, dismissToast }) => (
-        <StaggeredEntrance key={id} rowIndex={0}>
-          <MessageBar
-            message={message}
-            action={
-              action && {
-                label: action.label,
-                onPress: () => {
-                  dismissToast();
-                  action.onPress();
-                },
+        <View key={id} style={!action && styles.messageOnly}>
+          <StaggeredEntrance rowIndex={0}>
+            <MessageBar
+              message={message}
+              action={
+                action && {
+                  label: action.label,
+                  onPress: () => {
+                    dismissToast();
+                    action.onPress();
+                  },
+                }
               }
-            }
-            foregroundColor={palette.onPrimary}
-            style={styles.toast}
-          />
-        </StaggeredEntrance>
+              foregroundColor={palette.onPrimary}
+              style={styles.toast}
+            />
+          </StaggeredEntrance>
+        </View>
       ))}
     </View>
   );
@@ -54,6 +56,7 @@ const useStyles = createStylesHook((palette) => ({
     gap: SPACING.sm,
     pointerEvents: 'box-none',
   },
+  messageOnly: { pointerEvents: 'none' },
   toast: {
     paddingVertical: 2,
     borderColor: palette.primary,
