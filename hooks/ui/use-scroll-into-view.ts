@@ -3,6 +3,8 @@ import { TextInput, type ScrollView, type View } from 'react-native';
 
 // Leaves room for a field's label above its input.
 const TOP_MARGIN = 48;
+// The greatest height of a screen title. A smaller offset would leave the title half visible.
+const MIN_SCROLL_OFFSET = 72;
 
 export interface ScrollHandle {
   /** Scrolls a descendant to the top of the scroll view. */
@@ -17,7 +19,8 @@ export function useScrollIntoView() {
   function revealView(view: Pick<View, 'measureLayout'>) {
     if (!contentRef.current) return;
     view.measureLayout(contentRef.current, (_left, top) => {
-      scrollViewRef.current?.scrollTo({ y: Math.max(0, top - TOP_MARGIN) });
+      const offset = top - TOP_MARGIN;
+      scrollViewRef.current?.scrollTo({ y: offset < MIN_SCROLL_OFFSET ? 0 : offset });
     });
   }
 
