@@ -17,7 +17,7 @@ export function StatusPill({ tone, label, icon }: StatusPillProps) {
   return (
     <View style={[styles.root, { backgroundColor: fill, borderColor: border }]}>
       {icon && <AppIcon name={icon} size={14} color={text} />}
-      <AppText variant="pill" style={{ color: text }}>
+      <AppText variant="pill" style={[styles.text, { color: text }]}>
         {label}
       </AppText>
     </View>
@@ -34,4 +34,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADII.pill,
   },
+  text: { flexShrink: 1 },
 });
