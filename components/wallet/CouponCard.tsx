@@ -63,7 +63,7 @@ export function CouponCard({ coupon, onDelete }: CouponCardProps) {
     <TouchTarget
       label={spokenParts.filter(Boolean).join(', ')}
       accessibilityActions={[
-        { name: 'openTill', label: t('wallet.card.showAtTill') },
+        { name: 'openTill', label: t('couponDetail.showAtTill') },
         { name: 'delete', label: t('common.delete') },
       ]}
       onAccessibilityAction={runAccessibilityAction}

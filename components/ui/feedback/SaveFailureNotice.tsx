@@ -14,7 +14,7 @@ export function SaveFailureNotice() {
     <NoticeBox
       tone="danger"
       message={t('common.saveFailure.message')}
-      action={{ label: t('common.saveFailure.retry'), onPress: () => dispatch(retrySave()) }}
+      action={{ label: t('common.retryShort'), onPress: () => dispatch(retrySave()) }}
     />
   );
 }
