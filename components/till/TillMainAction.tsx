@@ -6,7 +6,6 @@ import { AppIcon } from '@/components/ui/graphics/AppIcon';
 import { AppText } from '@/components/ui/text/AppText';
 import { CONTROL_HEIGHT, RADII, SPACING } from '@/constants/layout';
 import { MAX_COMPACT_FONT_SCALE } from '@/constants/typography';
-import { useOpeningGuard } from '@/hooks/till/use-opening-guard';
 import type { TillPages } from '@/hooks/till/use-till-pages';
 import { useAnnouncement } from '@/hooks/ui/use-announcement';
 import { createStylesHook, usePalette } from '@/hooks/ui/use-palette';
@@ -20,8 +19,7 @@ export function TillMainAction({ pages, onClose }: TillMainActionProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const palette = usePalette();
-  const { currentCoupon, nextActiveCouponId, isConfirming } = pages;
-  const redeemCurrentCoupon = useOpeningGuard(pages.redeemCurrentCoupon);
+  const { currentCoupon, nextActiveCouponId, isConfirming, redeemCurrentCoupon } = pages;
   useAnnouncement(isConfirming ? t('common.status.redeemed') : undefined);
 
   if (currentCoupon.status !== 'redeemed') {
