@@ -11,6 +11,7 @@ export const CURRENCY_SYMBOL = 'zł';
 const NO_BREAK_SPACE = '\u00A0';
 const THOUSANDS_BOUNDARY_PATTERN = /\B(?=(\d{3})+$)/g;
 const MIN_GROUPED_VALUE = 10_000;
+const MAY_MONTH_INDEX = 4;
 
 const LANGUAGE_FORMATS = {
   pl: { dateLocale: pl, decimalSeparator: ',', groupSeparator: NO_BREAK_SPACE },
@@ -59,7 +60,9 @@ function createFormatters(language: Language): Formatters {
   }
 
   function formatInstant(instant: Date, style: DateStyle): string {
-    return format(instant, DATE_PATTERNS[style], { locale: dateLocale });
+    // The Polish short form `maj` is the whole word, so after a day it needs the genitive `maja`.
+    const monthToken = instant.getMonth() === MAY_MONTH_INDEX ? 'MMMM' : 'MMM';
+    return format(instant, DATE_PATTERNS[style].replace('MMM', monthToken), { locale: dateLocale });
   }
 
   return {
