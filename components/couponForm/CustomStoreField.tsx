@@ -14,6 +14,7 @@ export function CustomStoreField({ control, values, updateValues }: CouponFieldP
   const { t } = useTranslation();
   const coupons = useAppSelector(selectVisibleCoupons);
   const [recentStores] = useState(() => listRecentCustomStores(coupons));
+  const isEmpty = values.customStore === '';
 
   return (
     <View style={styles.root}>
@@ -22,20 +23,20 @@ export function CustomStoreField({ control, values, updateValues }: CouponFieldP
         name="customStore"
         label={t('couponForm.customStore')}
         placeholder={t('couponForm.customStorePlaceholder')}
-        autoFocus={values.customStore === '' && recentStores.length === 0}
+        autoFocus={isEmpty && recentStores.length === 0}
         autoCapitalize="words"
         autoCorrect={false}
         returnKeyType="done"
         onChangeText={() => updateValues(() => ({ storeSource: 'user' }))}
       />
-      {recentStores.length > 0 && (
+      {isEmpty && recentStores.length > 0 && (
         <View role="radiogroup" style={styles.chipRow}>
           {recentStores.map((customStore) => (
             <ChoiceChip
               key={customStore}
               shape="pill"
               label={customStore}
-              isSelected={customStore === values.customStore}
+              isSelected={false}
               onPress={() => updateValues(() => ({ customStore, storeSource: 'user' }))}
               style={styles.recentChip}
             />
@@ -49,5 +50,5 @@ export function CustomStoreField({ control, values, updateValues }: CouponFieldP
 const styles = StyleSheet.create({
   root: { gap: SPACING.sm },
   chipRow: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  recentChip: { maxWidth: '100%' },
+  recentChip: { maxWidth: '100%', paddingVertical: SPACING.xs },
 });

@@ -30,7 +30,6 @@ export const common = {
   saveFailure: {
     message:
       'Your last changes aren’t saved. Keep Kapsel open and free up some space on the phone.',
-    retry: 'Retry',
   },
   crash: {
     title: 'Something went wrong',

@@ -6,7 +6,6 @@ export const wallet = {
     active: 'until {{date}}',
     expired: 'was valid until {{date}}',
     sunday: 'Sunday – the store may be closed',
-    showAtTill: 'Show at till',
   },
   empty: {
     first: {

@@ -33,7 +33,6 @@ export const common = {
   },
   saveFailure: {
     message: 'Nie udało się zapisać zmian. Nie zamykaj Kapsla i zwolnij miejsce w telefonie.',
-    retry: 'Ponów',
   },
   crash: {
     title: 'Coś poszło nie tak',

@@ -6,7 +6,6 @@ export const wallet = {
     active: 'do {{date}}',
     expired: 'był ważny do {{date}}',
     sunday: 'Niedziela – sklep może być zamknięty',
-    showAtTill: 'Pokaż przy kasie',
   },
   empty: {
     first: {
