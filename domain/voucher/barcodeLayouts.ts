@@ -19,6 +19,8 @@ export interface Payload extends PayloadFields {
   chain: Chain;
   /** Null when neither the bars nor a check digit verify the digits. */
   verifiedCode: string | null;
+  /** The digits come from text recognition instead of the bars. */
+  isFromText: boolean;
 }
 
 function matchesMask(digits: string, { mask }: BarcodeLayout): boolean {
@@ -72,7 +74,7 @@ export function decodePayloads(code: string, today: CalendarDate): Payload[] {
   return CHAINS.flatMap((chain) => {
     const layout = chain.barcodeLayout;
     const fields = layout && isCompleteCode(code, layout) && readPayloadFields(code, layout, today);
-    return fields ? [{ ...fields, chain, verifiedCode: code }] : [];
+    return fields ? [{ ...fields, chain, verifiedCode: code, isFromText: false }] : [];
   });
 }
 

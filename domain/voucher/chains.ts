@@ -117,7 +117,7 @@ export const CHAINS: readonly Chain[] = [
     networkId: 'other',
     name: 'Stokrotka',
     taxId: '7121008323',
-    homonymPattern: /\bul\W+stokrot/,
+    homonymPattern: /rotki|rotek/,
     barcodeLayout: {
       mask: '98..........................',
       identifiesChain: false,

@@ -17,11 +17,8 @@ const MAX_RUN_LENGTH = 32;
 const MIN_LEGIBLE_DIGIT_COUNT = 11;
 const MAX_LINE_COUNT = 4;
 const MAX_GROUP_COUNT = 28;
-const MAX_LENGTH_ERROR = 2;
 // Each resembles several digits, and two wrong guesses can satisfy a check digit.
 const AMBIGUOUS_DIGIT_PATTERN = /[be]/g;
-// Such an amount is more often a leading zero that was misread as 6, 8 or 9.
-const MIN_SUSPECT_GROSZE = 6000;
 
 /** Returns every concatenation of adjacent digit groups, because edge groups can be noise. */
 function listDigitRuns(line: string): string[] {
@@ -34,43 +31,34 @@ function listDigitRuns(line: string): string[] {
   });
 }
 
-/** Returns the ways to fit `run`, which can lack digits or have extra ones, to the layout's length. */
-function listAlignments(run: string, { mask, timestampRange }: BarcodeLayout): string[] {
-  const fitStart = (length: number) => run.slice(0, length).padEnd(length, UNKNOWN_DIGIT);
-  if (!timestampRange || Math.abs(run.length - mask.length) > MAX_LENGTH_ERROR)
-    return [fitStart(mask.length)];
-  // After an error before the timestamp, the fields keep their offsets from the end.
-  const [timestampStart] = timestampRange;
-  return [
-    fitStart(mask.length),
-    fitStart(timestampStart) + run.slice(timestampStart - mask.length),
-  ];
-}
-
 /** True when each amount field pays for a whole number of containers. */
 function hasPlausibleAmount(digits: string, { amountFields = [] }: BarcodeLayout): boolean {
   const { nonDeposit, plasticOrCan } = UNIT_PRICES_GROSZE;
-  return amountFields.every((field) => {
-    const grosze = readFieldGrosze(digits, field);
-    return (
-      grosze < MIN_SUSPECT_GROSZE && grosze % (field.isNonDeposit ? nonDeposit : plasticOrCan) === 0
-    );
-  });
+  return amountFields.every(
+    (field) =>
+      readFieldGrosze(digits, field) % (field.isNonDeposit ? nonDeposit : plasticOrCan) === 0,
+  );
 }
 
 function readUnverifiedPayloads(run: string, today: CalendarDate): Payload[] {
   return CHAINS.flatMap((chain) => {
     const layout = chain.barcodeLayout;
     if (!layout) return [];
-    return listAlignments(run, layout).flatMap((digits) => {
-      const fields = readPayloadFields(digits, layout, today);
-      if (!fields) return [];
-      const amountGrosze = hasPlausibleAmount(digits, layout) ? fields.amountGrosze : null;
-      return amountGrosze || fields.issueDate
-        ? [{ ...fields, amountGrosze, chain, verifiedCode: null }]
-        : [];
-    });
+    const digits = run.slice(0, layout.mask.length).padEnd(layout.mask.length, UNKNOWN_DIGIT);
+    const fields = readPayloadFields(digits, layout, today);
+    if (!fields) return [];
+    const amountGrosze = hasPlausibleAmount(digits, layout) ? fields.amountGrosze : null;
+    return amountGrosze || fields.issueDate
+      ? [{ ...fields, amountGrosze, chain, verifiedCode: null, isFromText: true }]
+      : [];
   });
+}
+
+function readVerifiedPayloads(digitLine: string, today: CalendarDate): Payload[] {
+  return listDigitRuns(digitLine.replace(AMBIGUOUS_DIGIT_PATTERN, UNKNOWN_DIGIT))
+    .flatMap((run) => decodePayloads(run, today))
+    .filter(({ chain }) => chain.barcodeLayout?.hasCheckDigit)
+    .map((payload) => ({ ...payload, isFromText: true }));
 }
 
 /** Interprets the digits under the bars. Payloads that a check digit verifies come first. */
@@ -79,12 +67,11 @@ export function readPrintedPayloads(lines: readonly string[], today: CalendarDat
     .filter((line) => countDigits(line) >= MIN_LEGIBLE_DIGIT_COUNT)
     .sort((left, right) => countDigits(right) - countDigits(left))
     .slice(0, MAX_LINE_COUNT);
-  const runs = [...new Set(digitLines.flatMap(listDigitRuns))].sort(
-    (left, right) => right.length - left.length,
-  );
-  const verifiedPayloads = digitLines
-    .flatMap((line) => listDigitRuns(line.replace(AMBIGUOUS_DIGIT_PATTERN, UNKNOWN_DIGIT)))
-    .flatMap((run) => decodePayloads(run, today))
-    .filter(({ chain }) => chain.barcodeLayout?.hasCheckDigit);
-  return [...verifiedPayloads, ...runs.flatMap((run) => readUnverifiedPayloads(run, today))];
+  const unverifiedPayloads = [...new Set(digitLines.flatMap(listDigitRuns))]
+    .sort((left, right) => right.length - left.length)
+    .flatMap((run) => readUnverifiedPayloads(run, today));
+  return [
+    ...digitLines.flatMap((line) => readVerifiedPayloads(line, today)),
+    ...unverifiedPayloads,
+  ];
 }

@@ -8,11 +8,14 @@ import {
   findFallbackBarcode,
   findPrintedBarcode,
   findVoucherBarcode,
+  isProductBarcode,
 } from '@/domain/voucher/selectBarcode';
 import { cleanTextLines, foldLine } from '@/domain/voucher/text/textLines';
 import type { Barcode } from '@/types/barcode';
 import type { CalendarDate } from '@/types/calendar';
 import type { CouponSuggestion } from '@/types/couponSuggestion';
+
+const VOUCHER_DIGITS_PATTERN = /\d{19}/;
 
 interface VoucherReading {
   textLines: readonly string[];
@@ -42,14 +45,17 @@ export function suggestCouponFields({
   const amount = resolveAmount(lines, payload);
   const dates = resolveDates(lines, chain, payload, today);
 
-  // Beside a voucher of a known layout, a shorter code is a product's or an advertisement's.
+  const isDepositVoucher =
+    amount.containerCount !== null || lines.some((line) => VOUCHER_DIGITS_PATTERN.test(line));
+  const otherBarcodes = barcodes.filter((other) => !(isDepositVoucher && isProductBarcode(other)));
+  // Beside a voucher of a known layout, any shorter code is a product's or an advertisement's.
   const hasKnownLayout =
-    payloads.length > 0 || (chain?.barcodeLayout !== undefined && amount.containerCount !== null);
+    payloads.length > 0 || (isDepositVoucher && chain?.barcodeLayout !== undefined);
   const barcode =
     decodedBarcode ??
     (hasKnownLayout
-      ? findPrintedBarcode(payload, amount.amountGrosze)
-      : findFallbackBarcode(barcodes));
+      ? findPrintedBarcode(lines, payload, { ...amount, ...dates })
+      : findFallbackBarcode(otherBarcodes));
 
   return {
     code: barcode?.code ?? null,

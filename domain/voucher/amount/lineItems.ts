@@ -1,12 +1,8 @@
 import { findAmountTokens } from '@/domain/voucher/amount/amountTokens';
 import { UNIT_PRICES_GROSZE } from '@/domain/voucher/depositSystem';
-import {
-  DIGIT,
-  getMisreadCost,
-  MAX_MISREAD_COST,
-  repairDigits,
-} from '@/domain/voucher/text/digits';
+import { DIGIT, repairDigits } from '@/domain/voucher/text/digits';
 import { createPhraseMatcher } from '@/domain/voucher/text/fuzzyMatch';
+import { matchesWithMisreadZeros } from '@/domain/voucher/text/slashedZeros';
 
 const MAX_ITEM_COUNT = 8;
 const MAX_ITEM_WORD_COUNT = 4;
@@ -15,7 +11,8 @@ const MAX_ITEM_WORD_COUNT = 4;
 const COUNT_PATTERN = new RegExp(
   `(?<![a-z\\d©@]|\\d[.,])(${DIGIT}{1,3}|[|!]) ?(?:x|szt|[k*%«»] |(?<=\\d )(?=but|pusz|pet|alu|szk|opak))`,
 );
-const EXACT_COUNT_PATTERN = /\b\d{1,3} ?(?:x|szt\.?) ?(?:[a-z]{2}|\d{1,3}[.,]\d\d)/;
+// A legible count before any name, or before a deposit's unit price.
+const EXACT_COUNT_PATTERN = /\b\d{1,3} ?(?:x|szt\.?) ?(?:[a-z]{3}|0[.,][15]0|1[.,]00)/;
 const SHORT_CONTAINER_PATTERN = /(?<![a-wyz])(?:but|pet|alu|szklo)(?![a-z])/;
 const hasNonDepositWord = createPhraseMatcher(['bez kaucji', 'bez']);
 const hasGlassWord = createPhraseMatcher(['szkl', 'szkto']);
@@ -44,36 +41,28 @@ function getUnitPrice(line: string): number {
   return hasGlassWord(line) ? UNIT_PRICES_GROSZE.glass : UNIT_PRICES_GROSZE.plasticOrCan;
 }
 
-function canBeMisreadAs(printedGrosze: number, recognizedGrosze: number): boolean {
-  const formatDigits = (grosze: number) => String(grosze).padStart(5, '0');
-  return (
-    getMisreadCost(formatDigits(printedGrosze), formatDigits(recognizedGrosze)) <= MAX_MISREAD_COST
-  );
-}
-
 function reconcileItem(count: number | null, unitGrosze: number, amounts: number[]): LineItem {
   const countReadings =
     count === null ? [] : [{ containerCount: count, grosze: count * unitGrosze }];
-  if (countReadings.some(({ grosze }) => amounts.includes(grosze)))
-    return { readings: countReadings, isVerified: true };
+  const isVerified = countReadings.some((reading) =>
+    amounts.some((grosze) => matchesWithMisreadZeros(reading.grosze, grosze)),
+  );
+
+  // Carrefour prints "0 x SZKŁO 0.00", which still adds up when misread as "8 x SZKŁO 8.00".
+  if (count && [count, ...amounts].every((value) => matchesWithMisreadZeros(0, value))) {
+    if (amounts.length > 0 && !isVerified) return { readings: [EMPTY_SUM], isVerified: false };
+    if (unitGrosze === UNIT_PRICES_GROSZE.glass)
+      return { readings: [...countReadings, EMPTY_SUM], isVerified: false };
+  }
 
   const lineTotal = amounts.at(-1);
-  const isUnitPriceOnly = amounts.length === 1 && lineTotal === unitGrosze;
-  if (lineTotal === undefined || isUnitPriceOnly)
-    return { readings: countReadings, isVerified: false };
-  // The container name, which gave `unitGrosze`, can be the misread part.
-  if (count && Object.values(UNIT_PRICES_GROSZE).includes(lineTotal / count)) {
-    return { readings: [{ containerCount: count, grosze: lineTotal }], isVerified: true };
-  }
-  if (lineTotal % unitGrosze === 0) {
-    const totalReading = { containerCount: lineTotal / unitGrosze, grosze: lineTotal };
-    return { readings: [...countReadings, totalReading], isVerified: false };
-  }
-  // The amount is a misreading, or else the item has a price that is not known.
-  const isMisread = [unitGrosze, ...countReadings.map(({ grosze }) => grosze)].some((grosze) =>
-    canBeMisreadAs(grosze, lineTotal),
-  );
-  return { readings: isMisread ? countReadings : [], isVerified: false };
+  if (isVerified || lineTotal === undefined) return { readings: countReadings, isVerified };
+  const isUnitPriceOnly = amounts.length === 1 && matchesWithMisreadZeros(unitGrosze, lineTotal);
+  if (isUnitPriceOnly) return { readings: countReadings, isVerified };
+  // The line total is a misreading, or else the item has a price that is not known.
+  if (lineTotal % unitGrosze !== 0) return { readings: [], isVerified };
+  const totalReading = { containerCount: lineTotal / unitGrosze, grosze: lineTotal };
+  return { readings: [...countReadings, totalReading], isVerified };
 }
 
 /** Parses a folded line such as `4 x puszka 0.50zl 2,00zl`. Returns null for any other line. */

@@ -1,10 +1,12 @@
 import { isValidAmount } from '@/domain/coupon/couponValidation';
 import { findAmountTokens } from '@/domain/voucher/amount/amountTokens';
 import type { AmountToken } from '@/domain/voucher/amount/amountTokens';
-import { parseLineItem } from '@/domain/voucher/amount/lineItems';
-import type { LineItem } from '@/domain/voucher/amount/lineItems';
+import { listItemSums, parseLineItem } from '@/domain/voucher/amount/lineItems';
+import type { ItemSum, LineItem } from '@/domain/voucher/amount/lineItems';
 import { repairAmountLines } from '@/domain/voucher/amount/repairAmountLines';
+import { UNIT_PRICES_GROSZE } from '@/domain/voucher/depositSystem';
 import { createPhraseMatcher } from '@/domain/voucher/text/fuzzyMatch';
+import { hasMisreadZeros } from '@/domain/voucher/text/slashedZeros';
 
 const hasTotalLabel = createPhraseMatcher([
   'suma',
@@ -19,23 +21,40 @@ const hasTotalLabel = createPhraseMatcher([
   'do wyplaty',
 ]);
 const hasTermsWord = createPhraseMatcher(['minimaln', 'minimum', 'zakup', 'powyzej', 'najmniej']);
+const hasDepositWord = createPhraseMatcher(['kaucja']);
 // A sentence about a minimum purchase, whose amount is wrapped to the next line.
 const UNFINISHED_TERMS_PATTERN = /(?:minim|\bmin\b|powyzej|najmniej)\D{0,30}$/;
-const UNIT_PRICE_SUFFIX_PATTERN = /^ ?(?:za |\/ ?szt)/;
+const SENTENCE_START_PATTERN = /[a-z]{4}|\b(?:od|do|to|za|min)\W+$/;
+const SENTENCE_END_PATTERN = /^ ?(?:\.|kg|[a-z]{4})/;
+// Abbreviated, because "paragon fiskalny" would also match "paragon niefiskalny".
+const hasReceiptPhrase = createPhraseMatcher(['paragon fisk', 'opodatkowana', 'faktura vat']);
 const CONTEXT_LENGTH = 30;
 // Lines of noise, or a detached column of line totals, can separate the total from its label.
 const MAX_LABEL_LINE_DISTANCE = 4;
 
 /**
  * `total` has its label on the same line, and `belowLabel` on an earlier one. An `unlabelled`
- * amount has only a currency, and a `bare` one only a decimal separator. A `fragment` is too weak
- * to do more than confirm another source.
+ * amount has only a currency, and a `bare` one only a decimal separator. An amount `inSentence`
+ * counts when there is no other. A `fragment` can only confirm another source.
  */
-type AmountRole = 'total' | 'belowLabel' | 'unlabelled' | 'bare' | 'fragment';
+type AmountRole = 'total' | 'belowLabel' | 'unlabelled' | 'bare' | 'inSentence' | 'fragment';
 
 export interface PrintedAmount {
   grosze: number;
   role: AmountRole;
+}
+
+export interface AmountEvidence {
+  /** The amounts outside `items`. */
+  amounts: PrintedAmount[];
+  items: LineItem[];
+  itemSums: ItemSum[];
+  hasMisreadZeros: boolean;
+  hasPurchaseReceipt: boolean;
+}
+
+export function listGrosze(amounts: readonly PrintedAmount[], ...roles: AmountRole[]): number[] {
+  return amounts.filter(({ role }) => roles.includes(role)).map(({ grosze }) => grosze);
 }
 
 function isTotalHeading(line: string): boolean {
@@ -51,23 +70,25 @@ function findAmountRole(
   const { hasSeparator, hasCurrencyPrefix, hasCurrencySuffix, textBefore, textAfter } = token;
   const label = textBefore.slice(-CONTEXT_LENGTH);
   if (hasCurrencyPrefix) return 'total';
-  if (hasTermsWord(label) || UNIT_PRICE_SUFFIX_PATTERN.test(textAfter)) return null;
+  if (hasTermsWord(label)) return null;
 
   if (!hasSeparator && !hasCurrencySuffix) return 'fragment';
   if (hasTotalLabel(label)) return 'total';
+
+  // The deposit mark of a bottle in the photo, or the unit price in the terms.
+  if (token.grosze === UNIT_PRICES_GROSZE.plasticOrCan && hasDepositWord(label)) return null;
 
   const startsLine = !/[a-z]{4}/.test(label);
   if (startsLine && UNFINISHED_TERMS_PATTERN.test(previousLine)) return null;
   if (startsLine && followsHeading) return 'belowLabel';
   if (!hasSeparator) return 'fragment';
+  if (SENTENCE_START_PATTERN.test(label) || SENTENCE_END_PATTERN.test(textAfter))
+    return hasCurrencySuffix ? 'inSentence' : 'fragment';
   return hasCurrencySuffix ? 'unlabelled' : 'bare';
 }
 
 /** Splits the folded `lines` into line items and the amounts outside them. */
-export function readPrintedAmounts(lines: readonly string[]): {
-  items: LineItem[];
-  amounts: PrintedAmount[];
-} {
+export function readPrintedAmounts(lines: readonly string[]): AmountEvidence {
   const items: LineItem[] = [];
   const amounts: PrintedAmount[] = [];
   let headingIndex = -Infinity;
@@ -87,5 +108,11 @@ export function readPrintedAmounts(lines: readonly string[]): {
     }
     if (!tokens.some((token) => token.hasSeparator) && isTotalHeading(line)) headingIndex = index;
   });
-  return { items, amounts };
+  return {
+    amounts,
+    items,
+    itemSums: listItemSums(items).filter(({ grosze }) => isValidAmount(grosze)),
+    hasMisreadZeros: hasMisreadZeros(lines),
+    hasPurchaseReceipt: lines.some((line) => /\bptu\b/.test(line) || hasReceiptPhrase(line)),
+  };
 }

@@ -1,6 +1,7 @@
 import { EARLIEST_ISSUE_DATE } from '@/domain/voucher/depositSystem';
 import { countDigits, DIGIT, NUMBER_START, repairDigits } from '@/domain/voucher/text/digits';
 import { getEditDistance, getSkeleton } from '@/domain/voucher/text/fuzzyMatch';
+import { restoreZeros } from '@/domain/voucher/text/slashedZeros';
 import type { CalendarDate } from '@/types/calendar';
 import { isCalendarDate } from '@/utils/calendarDate';
 
@@ -54,9 +55,10 @@ export interface DateToken {
   format: DateFormat;
 }
 
-/** No day or month starts with 6 or 8, which are how a slashed zero is misread. */
-function repairField(text: string): string {
-  return repairDigits(text).replace(/^[68]/, '0');
+/** Restores the misread zeros of a day or a month that would otherwise exceed `maxValue`. */
+function repairField(text: string, maxValue: number): string {
+  const digits = repairDigits(text).replace(/^./, restoreZeros);
+  return Number(digits) > maxValue ? restoreZeros(digits) : digits;
 }
 
 /** Returns `MM`, or an empty string unless exactly one month name is the closest. */
@@ -71,7 +73,7 @@ function parseMonthName(text: string): string {
 
 /** Two letters are the rest of a month name: "li" is not 11. */
 function parseMonthNumber(text: string): string {
-  return countDigits(text) > 0 ? repairField(text) : '';
+  return countDigits(text) > 0 ? repairField(text, 12) : '';
 }
 
 function parseMatch(match: RegExpExecArray, format: DateFormat): DateToken | null {
@@ -84,7 +86,7 @@ function parseMatch(match: RegExpExecArray, format: DateFormat): DateToken | nul
   if (format === 'DD-MMM-YYYY' && year.length < 4 && !text.includes('-')) return null;
   const monthDigits = format === 'DD-MMM-YYYY' ? parseMonthName(month) : parseMonthNumber(month);
 
-  const date = `20${repairDigits(year).slice(-2)}-${monthDigits}-${repairField(day)}`;
+  const date = `20${repairDigits(year).slice(-2)}-${monthDigits}-${repairField(day, 31)}`;
   if (!isCalendarDate(date) || date < EARLIEST_ISSUE_DATE) return null;
   return {
     date,

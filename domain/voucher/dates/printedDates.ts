@@ -2,6 +2,7 @@ import type { Chain } from '@/domain/voucher/chains';
 import { findLabelRole, hasAdjacentTime, hasDateLabel } from '@/domain/voucher/dates/dateLabels';
 import { findDateTokens } from '@/domain/voucher/dates/dateTokens';
 import type { DateToken } from '@/domain/voucher/dates/dateTokens';
+import { hasMisreadZeros, restoreZeros } from '@/domain/voucher/text/slashedZeros';
 import type { CalendarDate } from '@/types/calendar';
 import { getLocalTime } from '@/utils/calendarDate';
 
@@ -9,7 +10,7 @@ const MAX_DATE_COUNT = 12;
 const WEEKDAY_NAMES = ['niedz', 'pon', 'wt', 'sr', 'czw', 'pt', 'sob'];
 const WEEKDAY_PATTERN = new RegExp(`\\b(${WEEKDAY_NAMES.join('|')})[., ]{1,4}$`);
 // As in "regulamin z dnia 01.10.2025" or "promocja od 01.12.2026 do 31.12.2026".
-const TERMS_DATE_PATTERN = /(?<!wazny )\b(?:od|od dnia|z dnia)(?: \S+ do)? $/;
+const TERMS_DATE_PATTERN = /(?<!wazny )\b(?:[o0]d|[o0]d dnia|z dnia)(?: \S+ do)? $/;
 const COMPLETE_LABEL_PATTERN = /(?::|\bdo|dnia|waznosci)$/;
 
 export interface PrintedDate {
@@ -18,9 +19,15 @@ export interface PrintedDate {
   role: 'issue' | 'expiry' | 'unlabelled' | 'ambiguous';
 }
 
-function contradictsWeekday({ date }: DateToken, lineStart: string): boolean {
+function contradictsWeekday(date: CalendarDate, lineStart: string): boolean {
   const [, weekdayName] = WEEKDAY_PATTERN.exec(lineStart) ?? [];
   return weekdayName !== undefined && weekdayName !== WEEKDAY_NAMES[getLocalTime(date).getDay()];
+}
+
+/** Where zeros are misread, day 18 can be day 10. The literal reading comes first. */
+function listDateReadings(date: CalendarDate, text: string): CalendarDate[] {
+  const canEndInZero = /[12][689]$/.test(date) && hasMisreadZeros([text]);
+  return canEndInZero ? [date, date.replace(/.$/, restoreZeros)] : [date];
 }
 
 /** Without a label, 10.12.26 is a time as Aldi prints it. */
@@ -65,11 +72,17 @@ export function readPrintedDates(
     const textBefore = text.slice(tokens[index - 1]?.endIndex, token.startIndex);
     const lineStart = textBefore.slice(textBefore.lastIndexOf('\n') + 1);
     const isInTerms = TERMS_DATE_PATTERN.test(text.slice(0, token.startIndex));
-    if (isInTerms || canBeTime(token, lineStart) || contradictsWeekday(token, lineStart)) return [];
+    if (isInTerms || canBeTime(token, lineStart)) return [];
 
     const hasTime = hasAdjacentTime(textBefore, text.slice(token.endIndex));
     const role =
-      findLabelRole(lineStart) ?? (hasTime ? 'issue' : findRoleOnEarlierLines(textBefore, chain));
-    return [{ date: token.date, role: role ?? guessRole(token) }];
+      findLabelRole(lineStart) ??
+      (hasTime ? 'issue' : findRoleOnEarlierLines(textBefore, chain)) ??
+      guessRole(token);
+    const date = listDateReadings(token.date, text).find(
+      (reading) =>
+        !contradictsWeekday(reading, lineStart) && (role !== 'issue' || reading <= today),
+    );
+    return date ? [{ date, role }] : [];
   });
 }

@@ -3,10 +3,12 @@ import type { Chain } from '@/domain/voucher/chains';
 import { MAX_PERIOD_DAYS } from '@/domain/voucher/depositSystem';
 import { DIGIT, NUMBER_START, repairDigits } from '@/domain/voucher/text/digits';
 import { createPhraseMatcher } from '@/domain/voucher/text/fuzzyMatch';
+import { matchesWithMisreadZeros } from '@/domain/voucher/text/slashedZeros';
 
-const CUSTOMARY_PERIODS_DAYS = [7, 14, 21, 30, 45, 60, 90, 100, 120, 150, 180, 365];
+// Descending, so that 180 matches itself before it matches 100 with a misread zero.
+const CUSTOMARY_PERIODS_DAYS = [365, 180, 120, 100, 90, 60, 45, 30, 21, 14, 7];
 const PERIOD_PATTERN = new RegExp(
-  `${NUMBER_START}(${DIGIT}(?: ?${DIGIT}){0,2}) ?d ?[nmh] ?[il1|!t]?(?![a-z]{3})`,
+  `${NUMBER_START}(${DIGIT}(?: ?${DIGIT}){0,2}) ?d ?[nmhr] ?[il1|!t]?(?!(?!od)[a-z]{3})`,
   'g',
 );
 const hasValidityWord = createPhraseMatcher([
@@ -30,6 +32,7 @@ export function isCustomaryPeriod(dayCount: number): boolean {
 
 /** Reads a phrase such as "ważny 30 dni" in folded `text`, and ignores days in advertisements. */
 export function findPrintedPeriodDays(text: string, chain: Chain | null): number | null {
+  const chainPeriods = chain?.validityPeriods?.map(({ days }) => days) ?? [];
   for (const match of text.matchAll(PERIOD_PATTERN)) {
     const [phrase, numberText = ''] = match;
     const textBefore = text.slice(Math.max(0, match.index - CONTEXT_LENGTH), match.index);
@@ -37,13 +40,15 @@ export function findPrintedPeriodDays(text: string, chain: Chain | null): number
     if (!hasValidityWord(textBefore) && !hasPeriodStart(textAfter)) continue;
 
     const digits = repairDigits(numberText.replaceAll(' ', ''));
-    const digitsWithZeros = digits.replace(/(?!^)[68]/g, '0');
-    const dayCount = [digits, digitsWithZeros].map(Number).find(isCustomaryPeriod);
+    // The chain's period comes first: at Kaufland, 180 is a misread 100.
+    const dayCount = [...chainPeriods, ...CUSTOMARY_PERIODS_DAYS].find((days) =>
+      matchesWithMisreadZeros(days, Number(digits)),
+    );
     if (dayCount) return dayCount;
 
     const isPlausible =
       Number(digits) >= DEFAULT_VALIDITY_DAYS && Number(digits) <= MAX_PERIOD_DAYS;
-    if (isPlausible && digits === numberText && !chain?.validityPeriods) return Number(digits);
+    if (isPlausible && digits === numberText && chainPeriods.length === 0) return Number(digits);
   }
   return null;
 }

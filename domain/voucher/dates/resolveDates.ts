@@ -1,3 +1,4 @@
+import { DEFAULT_VALIDITY_DAYS } from '@/constants/couponRules';
 import type { Payload } from '@/domain/voucher/barcodeLayouts';
 import type { Chain } from '@/domain/voucher/chains';
 import { deriveExpiry, deriveIssueDate } from '@/domain/voucher/dates/periodRules';
@@ -6,12 +7,15 @@ import { readPrintedDates } from '@/domain/voucher/dates/printedDates';
 import type { PrintedDate } from '@/domain/voucher/dates/printedDates';
 import { findPrintedPeriodDays, isCustomaryPeriod } from '@/domain/voucher/dates/printedPeriod';
 import { MAX_PERIOD_DAYS } from '@/domain/voucher/depositSystem';
-import { getMisreadCost, MAX_MISREAD_COST } from '@/domain/voucher/text/digits';
+import { getMisreadCost } from '@/domain/voucher/text/digits';
 import type { CalendarDate } from '@/types/calendar';
 import type { CouponSuggestion } from '@/types/couponSuggestion';
 import { addCalendarDays, countDaysBetween } from '@/utils/calendarDate';
 
 type SuggestedDates = Pick<CouponSuggestion, 'issueDate' | 'expiryDate' | 'expirySource'>;
+
+// The `getMisreadCost` of one arbitrary digit or two similar ones.
+const MAX_MISREAD_COST = 2;
 
 const NO_DATES: SuggestedDates = { issueDate: null, expiryDate: null, expirySource: null };
 
@@ -24,6 +28,26 @@ function suggestPrintedExpiry(
   expiryDate: CalendarDate,
 ): SuggestedDates {
   return { issueDate, expiryDate, expirySource: 'printedDate' };
+}
+
+/** A date beyond the known period of a voucher issued today is a misreading. */
+function suggestFromExpiryDate(expiryDate: CalendarDate, rules: PeriodRules): SuggestedDates {
+  const isTooLate =
+    rules.chain?.printsExpiryDate && expiryDate > deriveExpiry(rules.today, rules).expiryDate;
+  return isTooLate
+    ? NO_DATES
+    : suggestPrintedExpiry(deriveIssueDate(expiryDate, rules), expiryDate);
+}
+
+/**
+ * Without an issue date the form assumes today and applies the chain's or the default period. A
+ * printed period that it cannot know is passed on as an expiry date counted from today.
+ */
+function suggestFromPeriod(rules: PeriodRules): SuggestedDates {
+  const { printedPeriodDays, chain, today } = rules;
+  if (!printedPeriodDays || printedPeriodDays === DEFAULT_VALIDITY_DAYS || chain?.validityPeriods)
+    return NO_DATES;
+  return { issueDate: null, ...deriveExpiry(today, rules) };
 }
 
 /** The printed date is preferred: the timestamp's UTC date can be the day before. */
@@ -118,6 +142,6 @@ export function resolveDates(
   if (issueDate && expiryDate) {
     return reconcileDates(issueDate, expiryDate, confirmedIssueDate !== undefined, rules);
   }
-  if (expiryDate) return suggestPrintedExpiry(deriveIssueDate(expiryDate, rules), expiryDate);
-  return issueDate ? suggestFromIssueDate(issueDate, rules) : NO_DATES;
+  if (expiryDate) return suggestFromExpiryDate(expiryDate, rules);
+  return issueDate ? suggestFromIssueDate(issueDate, rules) : suggestFromPeriod(rules);
 }

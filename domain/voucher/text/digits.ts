@@ -29,9 +29,6 @@ export function countDigits(text: string): number {
   return text.replace(/\D/g, '').length;
 }
 
-/** The `getMisreadCost` of one arbitrary digit or two similar ones. */
-export const MAX_MISREAD_COST = 2;
-
 /** Compares strings of equal length. A digit costs 1 when it is replaced by a similar one, else 2. */
 export function getMisreadCost(printedText: string, recognizedText: string): number {
   return [...printedText].reduce((cost, printedDigit, index) => {

@@ -33,5 +33,5 @@ export function foldLine(line: string): string {
     .replace(/[‐-―−~]/g, '-')
     .replace(/[„‚]/g, ',')
     .replace(/[·•]/g, '.')
-    .replace(/×/g, 'x');
+    .replace(/[×\u0445]/g, 'x');
 }

@@ -41,6 +41,7 @@ test.each([
   'Kaucja na opakowania jednokrotnego użytku',
   'ul. Vivaldiego 3',
   'ul. Stokrotki 3',
+  '5tokrotki 3',
   'ul. Poznańska 48, Leszno',
   'Kasjer: Lidia, Aldona',
   'II|IIDI|II IIDI',

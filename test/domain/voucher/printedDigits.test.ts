@@ -1,4 +1,8 @@
+import { appendCheckDigit } from '@/scripts/vouchers/printFormats';
 import { BIEDRONKA_CODE, LIDL_CODE, readVoucher } from '@/test/support/readVoucher';
+
+// 88.00 zł, or 8.00 zł with a misread zero.
+const LARGE_AMOUNT_CODE = appendCheckDigit('984100000000017994960000880');
 
 test.each([
   ['clean', BIEDRONKA_CODE],
@@ -20,7 +24,6 @@ test.each([
   ['have no check digit', LIDL_CODE, 'lidl', 960],
   ['are cut off', '2010026020070000', 'lidl', 960],
   ['fail the check digit', '9841000700000179949600001004', 'biedronka', 1000],
-  ['lack one digit', '984100000000179949600001004', 'biedronka', 1000],
 ])(
   'uses digits that %s for the other fields only',
   (_description, line, networkId, amountGrosze) => {
@@ -35,6 +38,24 @@ test.each([
 
 test('rejects digits whose amount the total and the items contradict', () => {
   expect(readVoucher(['4 x Puszka 0.50zl 2,00zł', 'Suma:2,00zł', BIEDRONKA_CODE]).code).toBeNull();
+});
+
+test('rejects digits whose timestamp both printed dates contradict', () => {
+  const textLines = ['DATA WYDRUKU: 2026-11-03 10:15', 'do dnia: 2027-03-03', BIEDRONKA_CODE];
+
+  expect(readVoucher(textLines).code).toBeNull();
+});
+
+test('takes no code when zeros are misread elsewhere on the voucher', () => {
+  expect(readVoucher([BIEDRONKA_CODE, 'DATA WYDRUKU: 2827-01-09 13:00']).code).toBeNull();
+});
+
+test('takes neither a large amount nor its code from the digits alone', () => {
+  expect(readVoucher([LARGE_AMOUNT_CODE])).toMatchObject({ code: null, amountGrosze: null });
+});
+
+test('takes the code of a large amount that the total confirms', () => {
+  expect(readVoucher(['Suma:88,00zł', LARGE_AMOUNT_CODE]).code).toBe(LARGE_AMOUNT_CODE);
 });
 
 test('takes no code from a letter that resembles several digits', () => {

@@ -4,6 +4,7 @@ import { BIEDRONKA_CODE, createCode128, readVoucher } from '@/test/support/readV
 test.each([
   ['letters in place of digits', 'O4.1l.2O2G'],
   ['a slashed zero', '64.11.2626'],
+  ['a zero misread as nine', '94-LIS-2926'],
   ['misread separators', '2026—11. 04 10:15'],
   ['a lost separator', 'DATA WYDRUKU: 2026-1104'],
   ['a split year', '04.11.20 26'],
@@ -30,6 +31,7 @@ test.each([
   ['a date before the deposit system', 'Lidl|04.11.2020'],
   ['a date that contradicts its weekday', 'śr., 09.11.2026 - 12:01:09'],
   ['a month name between two months', '04-LI?-2026'],
+  ["an expiry date beyond the chain's period", 'Biedronka|do dnia: 2027-08-09'],
   ['a serial number', 'Nr 20261104'],
   ['a tax id', 'Biedronka|do dnia:|NIP 779-10-11-327'],
   [
@@ -96,6 +98,28 @@ test.each([
     '2026-11-07',
     '2027-02-15',
   ],
+  ['restores zeros in an impossible day and month', 'Lidl|38.18.2826', '2026-10-30', '2026-11-29'],
+  ['restores a zero by the weekday', 'Lidl|pt., 28.11.2826', '2026-11-20', '2026-12-20'],
+  [
+    "restores a zero of the chain's period",
+    'Kaufland|07.11.2026|ważny jest 180 dni',
+    '2026-11-07',
+    '2027-02-15',
+  ],
+  [
+    'restores a zero of a customary period',
+    'Dino|12.11.2026|ważny 99 dni',
+    '2026-11-12',
+    '2027-02-10',
+  ],
+  ['reads a period without spaces', '12.11.2026|ważny90dnioddaty', '2026-11-12', '2027-02-10'],
+  [
+    'counts a printed period from today where none is known',
+    'Stokrotka|ważny 90 dni',
+    null,
+    '2027-04-09',
+  ],
+  ["leaves a chain's period without a date to the form", 'Kaufland|ważny jest 100 dni', null, null],
   ['ignores a misread period', 'Lidl|04.11.2026|ważny 80 dni', '2026-11-04', '2026-12-04'],
   [
     'ignores days in an advertisement',

@@ -21,6 +21,19 @@ test("ignores a product's EAN beside an itemized voucher of a chain that prints 
   expect(readVoucher(['Biedronka', '4 x Puszka 0.50zl 2,00zł'], PRODUCT_BARCODE).code).toBeNull();
 });
 
+test.each(['4 x Puszka 0.50zl', '2359620306623105665'])(
+  "ignores a product's EAN beside a Kaufland voucher that shows %j",
+  (line) => {
+    expect(readVoucher(['Kaufland', line], PRODUCT_BARCODE).code).toBeNull();
+  },
+);
+
+test('takes an in-store EAN as the code of an itemized voucher', () => {
+  const barcode = { ...PRODUCT_BARCODE, code: '2000000003504' };
+
+  expect(readVoucher(['Żabka', '7 x Puszka 0.50zl'], barcode).code).toBe(barcode.code);
+});
+
 test('takes an EAN when it is the only code', () => {
   expect(readVoucher(['Żabka 2,00 zł'], PRODUCT_BARCODE)).toMatchObject(PRODUCT_BARCODE);
 });
