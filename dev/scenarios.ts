@@ -26,6 +26,7 @@ const SCENARIOS: Record<string, Scenario> = {
   denied: { ...SAMPLE_SCENARIO, permissionStatus: 'denied' },
   offline: { ...SAMPLE_SCENARIO, isOffline: true },
   extreme: { ...SAMPLE_SCENARIO, createCoupons: createExtremeCoupons },
+  medium: { ...SAMPLE_SCENARIO, createCoupons: () => generateCoupons(200) },
   large: { ...SAMPLE_SCENARIO, createCoupons: () => generateCoupons(10_000) },
   unreadable: { ...SAMPLE_SCENARIO, storageFault: 'unreadable' },
   'storage-full': { ...SAMPLE_SCENARIO, storageFault: 'full' },
