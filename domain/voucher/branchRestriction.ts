@@ -22,6 +22,8 @@ const STREET_PATTERN = new RegExp(
   `(?:^${PROPER_NAME}, )?(?:${PREFIXED_STREET}|${BARE_STREET})(?:, ${PROPER_NAME})?`,
 );
 const TOWN_PATTERN = new RegExp(`${POSTAL_CODE},? ?${PROPER_NAME}`);
+// "Tomra 9" has the form of a street and a house number.
+const MACHINE_MODEL_PATTERN = /tomra/i;
 // "od dnia, w którym został wydany" starts the period and names no branch.
 const ISSUE_DAY_PATTERN = /dni[au]\W+w kt/;
 
@@ -45,7 +47,9 @@ function isHeadOfficeLine(line: string): boolean {
 
 /** Returns the street and the town without the noise around them. */
 function findAddress(printedLines: readonly string[]): string {
-  const lines = printedLines.filter((line) => !isHeadOfficeLine(foldLine(line)));
+  const lines = printedLines.filter(
+    (line) => !isHeadOfficeLine(foldLine(line)) && !MACHINE_MODEL_PATTERN.test(line),
+  );
   const [street, town] = [STREET_PATTERN, TOWN_PATTERN].map((pattern) =>
     lines.map((line) => pattern.exec(line.trim())?.[0]).find(Boolean),
   );

@@ -17,8 +17,8 @@ const SHORT_CONTAINER_PATTERN = /(?<![a-wyz])(?:but|pet|alu|szklo)(?![a-z])/;
 const hasNonDepositWord = createPhraseMatcher(['bez kaucji', 'bez']);
 const hasGlassWord = createPhraseMatcher(['szkl', 'szkto']);
 const hasContainerName = createPhraseMatcher(['butelka', 'puszka', 'plastikowa', 'bez kaucji']);
-// Inflected container names, and the name of the machine.
-const PROSE_PATTERN = /(?:butel|pusz)(?:ek|ki|ke|komat)/;
+// Inflected container names, the name of the machine, and a volume limit such as "do 3,00 l".
+const PROSE_PATTERN = /(?:butel|pusz)(?:ek|ki|ke|komat)|d[o0] ?\d[.,]/;
 // These also occur in headings and terms, so they mark an item only after a count.
 const hasItemWord = createPhraseMatcher(['opakowania', 'kaucja', 'plast', 'szkl', 'but', 'pus']);
 

@@ -24,20 +24,25 @@ const hasTermsWord = createPhraseMatcher(['minimaln', 'minimum', 'zakup', 'powyz
 const hasDepositWord = createPhraseMatcher(['kaucja']);
 // A sentence about a minimum purchase, whose amount is wrapped to the next line.
 const UNFINISHED_TERMS_PATTERN = /(?:minim|\bmin\b|powyzej|najmniej)\D{0,30}$/;
-const SENTENCE_START_PATTERN = /[a-z]{4}|\b(?:od|do|to|za|min)\W+$/;
+// A limit in the terms, as in "od 2,00 zł" or "do kwoty 50,00 zł".
+const LIMIT_PREFIX_PATTERN = /[a-z]{3}\W+(?:o|od|do|min|do kwoty)\W+$/;
 const SENTENCE_END_PATTERN = /^ ?(?:\.|kg|[a-z]{4})/;
 // Abbreviated, because "paragon fiskalny" would also match "paragon niefiskalny".
 const hasReceiptPhrase = createPhraseMatcher(['paragon fisk', 'opodatkowana', 'faktura vat']);
 const CONTEXT_LENGTH = 30;
 // Lines of noise, or a detached column of line totals, can separate the total from its label.
 const MAX_LABEL_LINE_DISTANCE = 4;
+// A long word or number ends that gap.
+const OTHER_SECTION_PATTERN = /[a-z]{6}|\d{6}/;
 
-/**
- * `total` has its label on the same line, and `belowLabel` on an earlier one. An `unlabelled`
- * amount has only a currency, and a `bare` one only a decimal separator. An amount `inSentence`
- * counts when there is no other. A `fragment` can only confirm another source.
- */
-type AmountRole = 'total' | 'belowLabel' | 'unlabelled' | 'bare' | 'inSentence' | 'fragment';
+type AmountRole =
+  | 'total' // Its label is on the same line.
+  | 'belowLabel' // Its label is on an earlier line.
+  | 'code' // It is read from the unverified digits under the bars.
+  | 'unlabelled' // It has only a currency.
+  | 'bare' // It has only a decimal separator.
+  | 'inSentence' // It counts when the text has no other amount.
+  | 'fragment'; // It can only confirm another source.
 
 export interface PrintedAmount {
   grosze: number;
@@ -71,6 +76,8 @@ function findAmountRole(
   const label = textBefore.slice(-CONTEXT_LENGTH);
   if (hasCurrencyPrefix) return 'total';
   if (hasTermsWord(label)) return null;
+  if (LIMIT_PREFIX_PATTERN.test(`${previousLine} ${label}`.slice(-CONTEXT_LENGTH)))
+    return 'fragment';
 
   if (!hasSeparator && !hasCurrencySuffix) return 'fragment';
   if (hasTotalLabel(label)) return 'total';
@@ -82,7 +89,7 @@ function findAmountRole(
   if (startsLine && UNFINISHED_TERMS_PATTERN.test(previousLine)) return null;
   if (startsLine && followsHeading) return 'belowLabel';
   if (!hasSeparator) return 'fragment';
-  if (SENTENCE_START_PATTERN.test(label) || SENTENCE_END_PATTERN.test(textAfter))
+  if (!startsLine || SENTENCE_END_PATTERN.test(textAfter))
     return hasCurrencySuffix ? 'inSentence' : 'fragment';
   return hasCurrencySuffix ? 'unlabelled' : 'bare';
 }
@@ -107,6 +114,7 @@ export function readPrintedAmounts(lines: readonly string[]): AmountEvidence {
       if (role && !belongsToItem) amounts.push({ grosze: token.grosze, role });
     }
     if (!tokens.some((token) => token.hasSeparator) && isTotalHeading(line)) headingIndex = index;
+    else if (!item && OTHER_SECTION_PATTERN.test(line)) headingIndex = -Infinity;
   });
   return {
     amounts,

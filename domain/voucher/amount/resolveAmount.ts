@@ -3,10 +3,8 @@ import { listGrosze, readPrintedAmounts } from '@/domain/voucher/amount/printedA
 import type { AmountEvidence } from '@/domain/voucher/amount/printedAmounts';
 import { findOnlyValue, findTextAmount } from '@/domain/voucher/amount/textAmount';
 import type { Payload } from '@/domain/voucher/barcodeLayouts';
+import { MIN_SUSPECT_GROSZE } from '@/domain/voucher/text/slashedZeros';
 import type { CouponSuggestion } from '@/types/couponSuggestion';
-
-// In printed digits, such an amount is more often a leading zero that was misread as 6, 8 or 9.
-const MIN_SUSPECT_GROSZE = 6000;
 
 /** True when the counts, the line totals and the total all agree on another amount. */
 function contradictsCode(codeGrosze: number, { amounts, items }: AmountEvidence): boolean {
@@ -29,7 +27,7 @@ function findAmount(evidence: AmountEvidence, payload: Payload | undefined): num
   // Unverified digits are one more printed amount.
   return findTextAmount({
     ...evidence,
-    amounts: [...evidence.amounts, { grosze, role: isSuspect ? 'fragment' : 'total' }],
+    amounts: [...evidence.amounts, { grosze, role: isSuspect ? 'fragment' : 'code' }],
   });
 }
 

@@ -3,7 +3,7 @@ import { listGrosze } from '@/domain/voucher/amount/printedAmounts';
 import type { AmountEvidence, PrintedAmount } from '@/domain/voucher/amount/printedAmounts';
 import { isSumOfUnitPrices, UNIT_PRICES_GROSZE } from '@/domain/voucher/depositSystem';
 import { getEditDistance } from '@/domain/voucher/text/fuzzyMatch';
-import { matchesWithMisreadZeros } from '@/domain/voucher/text/slashedZeros';
+import { matchesWithMisreadZeros, MIN_SUSPECT_GROSZE } from '@/domain/voucher/text/slashedZeros';
 
 /** Returns undefined when `values` is empty or holds different values. */
 export function findOnlyValue(values: readonly number[]): number | undefined {
@@ -31,11 +31,12 @@ function findItemizedTotal(evidence: AmountEvidence): number | undefined {
   return [
     ...listGrosze(evidence.amounts, 'total'),
     ...listGrosze(listUnexplainedAmounts(evidence), 'belowLabel'),
+    ...listGrosze(evidence.amounts, 'code'),
   ].find((total) => evidence.itemSums.some(({ grosze }) => grosze === total));
 }
 
 function findRepeatedTotal({ amounts }: AmountEvidence): number | undefined {
-  return listGrosze(amounts, 'total')
+  return listGrosze(amounts, 'total', 'code')
     .filter(isSumOfUnitPrices)
     .find((total) => amounts.filter(({ grosze }) => grosze === total).length > 1);
 }
@@ -48,6 +49,7 @@ function findConfirmedItemSum(evidence: AmountEvidence): number | undefined {
     'total',
     'belowLabel',
     'unlabelled',
+    'code',
   );
   const confirmedSums = itemSums
     .map(({ grosze }) => grosze)
@@ -62,41 +64,48 @@ function findConfirmedItemSum(evidence: AmountEvidence): number | undefined {
 /** A total can exceed the items when an item line is lost, unless one misread digit explains it. */
 function contradictsItems(totalGrosze: number, { items, itemSums }: AmountEvidence): boolean {
   const [verifiedSum] = listItemSums(items.filter((item) => item.isVerified));
+  if (items.length > 0 && totalGrosze >= MIN_SUSPECT_GROSZE) return true;
   if (verifiedSum && totalGrosze < verifiedSum.grosze) return true;
   return itemSums.some(({ grosze }) => getEditDistance(String(grosze), String(totalGrosze)) === 1);
 }
 
-/** Returns the amount of the strongest source, unless another source contradicts it. */
-function findUnconfirmedAmount(evidence: AmountEvidence): number | undefined {
+/** Returns the values of the strongest source: the totals, else the items, else other amounts. */
+function listCandidates(totals: number[], evidence: AmountEvidence): number[] {
   const { items, itemSums } = evidence;
   const amounts = listUnexplainedAmounts(evidence);
-
-  const totals = listGrosze(amounts, 'total', 'belowLabel').filter(isSumOfUnitPrices);
-  if (totals.some((grosze) => contradictsItems(grosze, evidence))) return undefined;
-  if (totals.length > 0) return findOnlyValue(totals);
-
+  if (totals.length > 0) return totals;
   if (itemSums.length > 0) {
     // Any other amount, even a misread one, can belong to a lost item.
-    const otherGrosze = [
+    return [
+      ...itemSums.map(({ grosze }) => grosze),
       ...listGrosze(amounts, 'total', 'belowLabel', 'unlabelled'),
       ...listGrosze(amounts, 'bare').filter(isSumOfUnitPrices),
     ];
-    return findOnlyValue([...otherGrosze, ...itemSums.map(({ grosze }) => grosze)]);
   }
   // With several items, of which one is illegible, any amount can be a line total.
-  if (items.length > 1) return undefined;
-  return findOnlyValue(
-    listGrosze(amounts, 'unlabelled')
-      .filter(isSumOfUnitPrices)
-      .filter((grosze) => grosze !== UNIT_PRICES_GROSZE.plasticOrCan),
+  if (items.length > 1) return [];
+  return listGrosze(amounts, 'unlabelled')
+    .filter(isSumOfUnitPrices)
+    .filter((grosze) => grosze !== UNIT_PRICES_GROSZE.plasticOrCan);
+}
+
+/** Returns the amount of a single source, unless another source contradicts it. */
+function findUnconfirmedAmount(evidence: AmountEvidence): number | undefined {
+  const totals = listGrosze(listUnexplainedAmounts(evidence), 'total', 'belowLabel').filter(
+    isSumOfUnitPrices,
   );
+  if (totals.some((grosze) => contradictsItems(grosze, evidence))) return undefined;
+  return findOnlyValue([
+    ...listCandidates(totals, evidence),
+    ...listGrosze(evidence.amounts, 'code'),
+  ]);
 }
 
 /** Accepts any grosze, as on a coupon that is not for containers, when the text has one amount. */
 function findSoleAmount({ amounts, items }: AmountEvidence): number | undefined {
   if (items.length > 0) return undefined;
   const grosze = findOnlyValue(
-    listGrosze(amounts, 'total', 'belowLabel', 'unlabelled', 'inSentence'),
+    listGrosze(amounts, 'total', 'belowLabel', 'unlabelled', 'inSentence', 'code'),
   );
   // A last digit of 6 or 8 is more probably a misread zero.
   return /[68]$/.test(String(grosze)) ? undefined : grosze;

@@ -1,4 +1,3 @@
-import { DEFAULT_VALIDITY_DAYS } from '@/constants/couponRules';
 import type { Payload } from '@/domain/voucher/barcodeLayouts';
 import type { Chain } from '@/domain/voucher/chains';
 import { deriveExpiry, deriveIssueDate } from '@/domain/voucher/dates/periodRules';
@@ -37,17 +36,6 @@ function suggestFromExpiryDate(expiryDate: CalendarDate, rules: PeriodRules): Su
   return isTooLate
     ? NO_DATES
     : suggestPrintedExpiry(deriveIssueDate(expiryDate, rules), expiryDate);
-}
-
-/**
- * Without an issue date the form assumes today and applies the chain's or the default period. A
- * printed period that it cannot know is passed on as an expiry date counted from today.
- */
-function suggestFromPeriod(rules: PeriodRules): SuggestedDates {
-  const { printedPeriodDays, chain, today } = rules;
-  if (!printedPeriodDays || printedPeriodDays === DEFAULT_VALIDITY_DAYS || chain?.validityPeriods)
-    return NO_DATES;
-  return { issueDate: null, ...deriveExpiry(today, rules) };
 }
 
 /** The printed date is preferred: the timestamp's UTC date can be the day before. */
@@ -143,5 +131,6 @@ export function resolveDates(
     return reconcileDates(issueDate, expiryDate, confirmedIssueDate !== undefined, rules);
   }
   if (expiryDate) return suggestFromExpiryDate(expiryDate, rules);
-  return issueDate ? suggestFromIssueDate(issueDate, rules) : suggestFromPeriod(rules);
+  // A period counted from today would overstate the validity of an older voucher.
+  return issueDate ? suggestFromIssueDate(issueDate, rules) : NO_DATES;
 }

@@ -35,6 +35,7 @@ test.each([
 test.each([
   'Do realizacji w sklepie, w ktorym|zostat wydany',
   'wyłącznie w sklepie:|#4 k',
+  'wyłącznie w sklepie:|Tomra 9',
   'wyłącznie w sklepie:|Kupon ważny 30|dni',
   'w sklepie, w którym został|Oe 1 4 p',
 ])('notes the issuing branch for %j', (text) => {
