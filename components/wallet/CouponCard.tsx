@@ -88,7 +88,7 @@ export function CouponCard({ coupon, onDelete }: CouponCardProps) {
             <AppText color="textSecondary" numberOfLines={2} style={styles.leadingText}>
               {detailText}
             </AppText>
-            <CouponStatusPill coupon={coupon} />
+            {coupon.status !== 'redeemed' && <CouponStatusPill coupon={coupon} />}
           </View>
           {sundayWarning && (
             <AppText variant="caption" style={styles.sundayWarning}>

@@ -22,7 +22,6 @@ export function describeCouponDate(
     date,
     isCurrentYear ? 'dayMonth' : 'dayMonthYear',
   );
-  if (coupon.status === 'redeemed') return dateText;
   return getTranslator(language)(`wallet.card.${coupon.status}`, { date: dateText });
 }
 

@@ -5,6 +5,7 @@ export const wallet = {
   card: {
     active: 'until {{date}}',
     expired: 'was valid until {{date}}',
+    redeemed: 'redeemed on {{date}}',
     sunday: 'Sunday – the store may be closed',
   },
   empty: {

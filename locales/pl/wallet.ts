@@ -5,6 +5,7 @@ export const wallet = {
   card: {
     active: 'do {{date}}',
     expired: 'był ważny do {{date}}',
+    redeemed: 'wykorzystany {{date}}',
     sunday: 'Niedziela – sklep może być zamknięty',
   },
   empty: {
