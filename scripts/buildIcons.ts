@@ -1,13 +1,6 @@
 import sharp from 'sharp';
 
-import {
-  CAP_BARS_PATH,
-  CAP_CENTER,
-  CAP_OUTLINE_PATH,
-  CAP_RING_RADIUS,
-  CAP_RING_WIDTH,
-  CAP_VIEW_BOX_SIZE,
-} from '@/utils/capGeometry';
+import { buildCapMarkup, CAP_CENTER, CAP_VIEW_BOX_SIZE } from '@/utils/capGeometry';
 
 const OUTPUT_DIRECTORY = 'assets/images';
 
@@ -42,12 +35,7 @@ function buildIconSvg({ pixelSize, capScale, capColor }: IconDefinition): string
   return `
     <svg xmlns="http://www.w3.org/2000/svg" width="${pixelSize}" height="${pixelSize}"
          viewBox="${origin} ${origin} ${viewBoxSize} ${viewBoxSize}">
-      <mask id="cap">
-        <path d="${CAP_OUTLINE_PATH}" fill="#fff"/>
-        <circle cx="${CAP_CENTER}" cy="${CAP_CENTER}" r="${CAP_RING_RADIUS}"
-                fill="none" stroke="#000" stroke-width="${CAP_RING_WIDTH}"/>
-        <path d="${CAP_BARS_PATH}" fill="#000"/>
-      </mask>
+      <mask id="cap">${buildCapMarkup('#fff', '#000')}</mask>
       <rect width="${CAP_VIEW_BOX_SIZE}" height="${CAP_VIEW_BOX_SIZE}" fill="${capColor}" mask="url(#cap)"/>
     </svg>`;
 }

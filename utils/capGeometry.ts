@@ -46,3 +46,16 @@ function buildOutlinePath(): string {
 export const CAP_OUTLINE_PATH = buildOutlinePath();
 
 export const CAP_BARS_PATH = BARS.map(({ x, width }) => `M${x} 36h${width}v28h-${width}Z`).join('');
+
+/** The cap as SVG elements, for drawing outside React Native. */
+export function buildCapMarkup(
+  capColor: string,
+  detailColor: string,
+  detailPath = CAP_BARS_PATH,
+): string {
+  return `
+    <path d="${CAP_OUTLINE_PATH}" fill="${capColor}"/>
+    <circle cx="${CAP_CENTER}" cy="${CAP_CENTER}" r="${CAP_RING_RADIUS}"
+            fill="none" stroke="${detailColor}" stroke-width="${CAP_RING_WIDTH}"/>
+    <path d="${detailPath}" fill="${detailColor}"/>`;
+}

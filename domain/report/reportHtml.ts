@@ -10,14 +10,7 @@ import { getTranslator } from '@/locales/i18n';
 import type { CalendarDate } from '@/types/calendar';
 import type { Coupon } from '@/types/coupon';
 import type { Language } from '@/types/settings';
-import {
-  CAP_BARS_PATH,
-  CAP_CENTER,
-  CAP_OUTLINE_PATH,
-  CAP_RING_RADIUS,
-  CAP_RING_WIDTH,
-  CAP_VIEW_BOX_SIZE,
-} from '@/utils/capGeometry';
+import { buildCapMarkup, CAP_VIEW_BOX_SIZE } from '@/utils/capGeometry';
 import { FORMATTERS } from '@/utils/formatters';
 
 export interface ReportInput {
@@ -31,15 +24,7 @@ export interface ReportInput {
 const CAP_SYMBOL = html`
   <svg style="display: none">
     <symbol id="cap" viewBox="0 0 ${CAP_VIEW_BOX_SIZE} ${CAP_VIEW_BOX_SIZE}">
-      <path d="${CAP_OUTLINE_PATH}" />
-      <circle
-        cx="${CAP_CENTER}"
-        cy="${CAP_CENTER}"
-        r="${CAP_RING_RADIUS}"
-        stroke="white"
-        stroke-width="${CAP_RING_WIDTH}"
-      />
-      <path d="${CAP_BARS_PATH}" fill="white" />
+      ${{ markup: buildCapMarkup('black', 'white') }}
     </symbol>
   </svg>
 `;

@@ -4,13 +4,7 @@ import sharp from 'sharp';
 
 import { PALETTES, type Palette } from '@/constants/palettes';
 import { MARKER_IMAGE_SIZE, type MarkerVariant } from '@/domain/map/style/mapAssets';
-import {
-  CAP_CENTER,
-  CAP_OUTLINE_PATH,
-  CAP_RING_RADIUS,
-  CAP_RING_WIDTH,
-  CAP_VIEW_BOX_SIZE,
-} from '@/utils/capGeometry';
+import { buildCapMarkup, CAP_OUTLINE_PATH, CAP_VIEW_BOX_SIZE } from '@/utils/capGeometry';
 
 interface MarkerDesign {
   capColor: 'primary' | 'accent';
@@ -37,10 +31,9 @@ function renderMarker({ capColor, icon }: MarkerDesign, palette: Palette) {
   const capSvg = `<svg xmlns="http://www.w3.org/2000/svg"
       width="${MARKER_IMAGE_SIZE}" height="${MARKER_IMAGE_SIZE}"
       viewBox="${-HALO_WIDTH} ${-HALO_WIDTH} ${viewBoxSize} ${viewBoxSize}">
-    <path d="${CAP_OUTLINE_PATH}" fill="${palette[capColor]}" paint-order="stroke"
+    <path d="${CAP_OUTLINE_PATH}" fill="none"
       stroke="${palette.onPrimary}" stroke-width="${2 * HALO_WIDTH}" stroke-linejoin="round"/>
-    <circle cx="${CAP_CENTER}" cy="${CAP_CENTER}" r="${CAP_RING_RADIUS}" fill="none"
-      stroke="${palette.onPrimary}" stroke-width="${CAP_RING_WIDTH}"/>
+    ${buildCapMarkup(palette[capColor], palette.onPrimary, '')}
   </svg>`;
   const iconText = {
     text: `<span foreground="${palette.onPrimary}">${icon}</span>`,
