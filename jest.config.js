@@ -28,9 +28,9 @@ const nativeConfig = {
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup.js'],
   setupFilesAfterEnv: [
-    '<rootDir>/test/support/setupPropertyTests.ts',
-    '<rootDir>/test/support/setupNativeTests.ts',
-    '<rootDir>/test/support/notifeeNativeModule.ts',
+    '<rootDir>/test/support/setup/setupPropertyTests.ts',
+    '<rootDir>/test/support/setup/setupNativeTests.ts',
+    '<rootDir>/test/support/setup/notifeeNativeModule.ts',
   ],
   transform: { '\\.(pmtiles|pbf)$': 'jest-expo/src/preset/assetFileTransformer.js' },
   transformIgnorePatterns: [
@@ -48,7 +48,7 @@ module.exports = {
       displayName: 'node',
       testEnvironment: 'node',
       testMatch: ['<rootDir>/test/**/*.test.ts'],
-      setupFilesAfterEnv: ['<rootDir>/test/support/setupPropertyTests.ts'],
+      setupFilesAfterEnv: ['<rootDir>/test/support/setup/setupPropertyTests.ts'],
       transformIgnorePatterns: ['/node_modules/(?!nanoid|pbf|@mapbox)'],
     },
     {

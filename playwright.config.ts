@@ -2,7 +2,7 @@ import { defineConfig } from '@playwright/test';
 
 import { CHROMIUM_LAUNCH_OPTIONS } from './scripts/chromium';
 
-const BASE_URL = 'http://localhost:8081';
+const DEV_SERVER_URL = 'http://localhost:8081';
 
 const PHONES = {
   320: { viewport: { width: 320, height: 568 }, safeAreaInsets: { top: 20, bottom: 0 } },
@@ -31,7 +31,7 @@ export default defineConfig<PhoneOptions>({
   timeout: 300_000,
   expect: { timeout: 20_000 },
   use: {
-    baseURL: BASE_URL,
+    baseURL: DEV_SERVER_URL,
     launchOptions: CHROMIUM_LAUNCH_OPTIONS,
     actionTimeout: 20_000,
     timezoneId: 'Europe/Warsaw',
@@ -48,7 +48,7 @@ export default defineConfig<PhoneOptions>({
   webServer: {
     command: 'npm run dev -- --localhost',
     env: { EXPO_UNSTABLE_HEADLESS: '1' },
-    url: `${BASE_URL}/status`,
+    url: `${DEV_SERVER_URL}/status`,
     reuseExistingServer: !process.env.CI,
     timeout: 180_000,
   },

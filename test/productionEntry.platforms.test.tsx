@@ -6,9 +6,12 @@ import { DEFAULT_SETTINGS } from '@/constants/defaultSettings';
 import { asyncKeyValueStorage } from '@/services/system/asyncKeyValueStorage';
 import { writeRevision } from '@/store/persistence/revisionStorage';
 import { serializeState } from '@/store/persistence/stateSerialization';
-import { createCoupon } from '@/test/support/createCoupon';
-import { notifeeNativeModule, resetNotifeeNativeModule } from '@/test/support/notifeeNativeModule';
-import { advanceClock, installSystemEventSpies } from '@/test/support/systemEvents';
+import { advanceClock, installSystemEventSpies } from '@/test/support/actions/systemEvents';
+import { createCoupon } from '@/test/support/data/createCoupon';
+import {
+  notifeeNativeModule,
+  resetNotifeeNativeModule,
+} from '@/test/support/setup/notifeeNativeModule';
 
 // Every adapter is real. These are the native modules that the shared setup does not replace.
 jest.mock('@react-native-async-storage/async-storage', () =>

@@ -23,7 +23,7 @@ interface TillPageProps {
 export function TillPage({ pages, code }: TillPageProps) {
   const { width: windowWidth, scale: pixelRatio } = useWindowDimensions();
   const { isBrightnessMaximized, toggleBrightness } = useTillDisplay();
-  const { currentCoupon, pageCoupons, redeemedIds, turnPage } = pages;
+  const { currentCoupon, pageCoupons, redeemedIds, showAdjacentPage } = pages;
   const { drawing, isRotated } = code.layout;
   const sideColumnWidth = drawing && isRotated ? drawing.pixelWidth / pixelRatio + SPACING.lg : 0;
 
@@ -32,7 +32,7 @@ export function TillPage({ pages, code }: TillPageProps) {
     .activeOffsetX([-MIN_SWIPE_DISTANCE, MIN_SWIPE_DISTANCE])
     .failOffsetY([-MIN_SWIPE_DISTANCE, MIN_SWIPE_DISTANCE])
     .onEnd(({ translationX }, isCompleted) => {
-      if (isCompleted) turnPage(translationX < 0 ? 1 : -1);
+      if (isCompleted) showAdjacentPage(translationX < 0 ? 1 : -1);
     });
 
   const symbol = (

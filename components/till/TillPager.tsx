@@ -14,7 +14,7 @@ interface TillPagerProps {
   pages: TillPages;
 }
 
-export function TillPager({ pages: { pageCoupons, pageIndex, turnPage } }: TillPagerProps) {
+export function TillPager({ pages: { pageCoupons, pageIndex, showAdjacentPage } }: TillPagerProps) {
   const { t } = useTranslation();
   const styles = useStyles();
 
@@ -24,7 +24,7 @@ export function TillPager({ pages: { pageCoupons, pageIndex, turnPage } }: TillP
         icon="chevron-left"
         label={t('till.previousPage')}
         isDisabled={pageIndex === 0}
-        onPress={() => turnPage(-1)}
+        onPress={() => showAdjacentPage(-1)}
       />
       {pageCoupons.length > MAX_DOT_COUNT ? (
         <AppText variant="bodyStrong" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
@@ -46,7 +46,7 @@ export function TillPager({ pages: { pageCoupons, pageIndex, turnPage } }: TillP
         icon="chevron-right"
         label={t('till.nextPage')}
         isDisabled={pageIndex === pageCoupons.length - 1}
-        onPress={() => turnPage(1)}
+        onPress={() => showAdjacentPage(1)}
       />
     </View>
   );

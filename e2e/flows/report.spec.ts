@@ -5,7 +5,7 @@ import { expect } from '@playwright/test';
 import { DEFAULT_SETTINGS } from '@/constants/defaultSettings';
 import { buildReportHtml } from '@/domain/report/reportHtml';
 import { test } from '@/e2e/support/fixtures';
-import { createRedemptions } from '@/test/support/historyCoupons';
+import { createRedemptions } from '@/test/support/data/historyCoupons';
 import { PDF_PAGE } from '@/types/services/pdfPrinter';
 
 // Chromium prints 4/3 CSS pixels per point, so WebKit has the smaller printable area.

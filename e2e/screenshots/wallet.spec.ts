@@ -30,6 +30,8 @@ test('captures a delete that cannot be saved', async ({
   saveScreenshot,
 }) => {
   await launchScenario('storage-full');
+  // This capture applies the font scale, which would cancel a swipe in progress.
+  await saveScreenshot('wallet-before-swipe');
   await startLeftSwipe(page.getByRole('button', { name: /^Lidl/ }).first(), 140);
   await saveScreenshot('wallet-swipe');
   await page.mouse.up();

@@ -24,7 +24,7 @@ export interface TillPages {
   isConfirming: boolean;
   showCoupon: (couponId: string) => void;
   /** Does nothing when there is no page at `pageIndex + pageOffset`. */
-  turnPage: (pageOffset: 1 | -1) => void;
+  showAdjacentPage: (pageOffset: 1 | -1) => void;
   redeemCurrentCoupon: () => void;
   undoCouponRedemption: (couponId: string) => void;
 }
@@ -59,7 +59,7 @@ export function useTillPages(openedCoupon: Coupon): TillPages {
     setCurrentId(couponId);
   }
 
-  function turnPage(pageOffset: 1 | -1) {
+  function showAdjacentPage(pageOffset: 1 | -1) {
     const adjacentCoupon = pageCoupons[pageIndex + pageOffset];
     if (!adjacentCoupon) return;
     hapticFeedback.signalSelection();
@@ -90,7 +90,7 @@ export function useTillPages(openedCoupon: Coupon): TillPages {
     lastRedeemedId,
     isConfirming,
     showCoupon,
-    turnPage,
+    showAdjacentPage,
     redeemCurrentCoupon,
     undoCouponRedemption,
   };

@@ -1,9 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { createCoupon } from '@/test/support/createCoupon';
+import {
+  confirmDeleteAll,
+  pickBackupFile,
+  renderSettings,
+} from '@/test/support/actions/settingsActions';
+import { openTab, pressButton } from '@/test/support/actions/userActions';
+import { createCoupon } from '@/test/support/data/createCoupon';
 import { readStoredState } from '@/test/support/readStoredState';
-import { confirmDeleteAll, pickBackupFile, renderSettings } from '@/test/support/settingsActions';
-import { openTab, pressButton } from '@/test/support/userActions';
 
 async function readCouponsAndReminders({ storage, notifier }) {
   const { coupons } = await readStoredState(storage);

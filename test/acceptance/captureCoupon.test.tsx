@@ -9,9 +9,9 @@ import {
   readGalleryPhoto,
   readStoredCoupons,
   scanSample,
-} from '@/test/support/captureActions';
+} from '@/test/support/actions/captureActions';
+import { pressButton } from '@/test/support/actions/userActions';
 import { renderApp } from '@/test/support/renderApp';
-import { pressButton } from '@/test/support/userActions';
 
 async function saveScannedLidlCoupon() {
   const services = await renderApp();

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { createCoupon } from '@/test/support/createCoupon';
+import { openTab, selectOption } from '@/test/support/actions/userActions';
+import { createCoupon } from '@/test/support/data/createCoupon';
 import { renderApp } from '@/test/support/renderApp';
-import { openTab, selectOption } from '@/test/support/userActions';
 
 const COUPON = createCoupon({
   status: 'active',

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { openTab, pressButton } from '@/test/support/actions/userActions';
 import { renderApp } from '@/test/support/renderApp';
-import { openTab, pressButton } from '@/test/support/userActions';
 
 test('check 11: the map asks for a connection in airplane mode without a cache', async () => {
   await renderApp({ isOffline: true });

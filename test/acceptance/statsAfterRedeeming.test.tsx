@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { enterText, openTab, pressButton, selectOption } from '@/test/support/actions/userActions';
 import { renderApp } from '@/test/support/renderApp';
-import { enterText, openTab, pressButton, selectOption } from '@/test/support/userActions';
 
 async function addAndRedeemCoupon(amountText) {
   await pressButton('Add coupon');

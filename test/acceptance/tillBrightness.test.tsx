@@ -1,6 +1,6 @@
-import { renderCouponDetail } from '@/test/support/couponScreens';
-import { createCoupon } from '@/test/support/createCoupon';
-import { pressButton } from '@/test/support/userActions';
+import { renderCouponDetail } from '@/test/support/actions/couponScreens';
+import { pressButton } from '@/test/support/actions/userActions';
+import { createCoupon } from '@/test/support/data/createCoupon';
 
 test('check 6: brightness is at maximum in Till view and at the previous level after closing', async () => {
   const { display } = await renderCouponDetail([createCoupon()]);

@@ -4,9 +4,9 @@ import {
   queryBarcodeSymbol,
   readStoredStatuses,
   renderCouponDetail,
-} from '@/test/support/couponScreens';
-import { createCoupon, createRedeemedCoupon } from '@/test/support/createCoupon';
-import { pressButton } from '@/test/support/userActions';
+} from '@/test/support/actions/couponScreens';
+import { pressButton } from '@/test/support/actions/userActions';
+import { createCoupon, createRedeemedCoupon } from '@/test/support/data/createCoupon';
 
 const PAST_DATES = { issueDate: '2026-12-01', expiryDate: '2026-12-31' };
 

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeStorage } from '@/dev/fakes/fakeStorage';
-import { createCoupon } from '@/test/support/createCoupon';
+import { openTab, pressButton } from '@/test/support/actions/userActions';
 import { createTestServices } from '@/test/support/createTestServices';
+import { createCoupon } from '@/test/support/data/createCoupon';
 import { launchApp, renderApp } from '@/test/support/renderApp';
-import { openTab, pressButton } from '@/test/support/userActions';
 
 test('hides the splash screen after the state has loaded', async () => {
   const { operatingSystem } = await renderApp();

@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { renderCouponDetail } from '@/test/support/couponScreens';
-import { createCoupon } from '@/test/support/createCoupon';
-import { advanceClock } from '@/test/support/systemEvents';
-import { pressButton } from '@/test/support/userActions';
+import { renderCouponDetail } from '@/test/support/actions/couponScreens';
+import { advanceClock } from '@/test/support/actions/systemEvents';
+import { pressButton } from '@/test/support/actions/userActions';
+import { createCoupon } from '@/test/support/data/createCoupon';
 
 /** A reminder opens a second Coupon detail above the screen, and the coupon is deleted there. */
 async function deleteCouponAboveScreen(openingButtonName) {

@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { createBackupText, createPersistedState } from '@/test/support/backupFiles';
-import { createCoupon } from '@/test/support/createCoupon';
+import { confirmDeleteAll, pickBackupFile } from '@/test/support/actions/settingsActions';
+import { advanceClock, changeAppState } from '@/test/support/actions/systemEvents';
+import { pressButton } from '@/test/support/actions/userActions';
 import { createTestServices } from '@/test/support/createTestServices';
+import { createBackupText, createPersistedState } from '@/test/support/data/backupFiles';
+import { createCoupon } from '@/test/support/data/createCoupon';
 import { readStoredState } from '@/test/support/readStoredState';
 import { launchApp } from '@/test/support/renderApp';
-import { confirmDeleteAll, pickBackupFile } from '@/test/support/settingsActions';
-import { advanceClock, changeAppState } from '@/test/support/systemEvents';
-import { pressButton } from '@/test/support/userActions';
 
 const COUPON = createCoupon();
 

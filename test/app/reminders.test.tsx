@@ -1,10 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { createCoupon } from '@/test/support/createCoupon';
+import { changeAppState } from '@/test/support/actions/systemEvents';
+import { openTab, pressButton } from '@/test/support/actions/userActions';
 import { createTestServices } from '@/test/support/createTestServices';
+import { createCoupon } from '@/test/support/data/createCoupon';
 import { launchApp, renderApp } from '@/test/support/renderApp';
-import { changeAppState } from '@/test/support/systemEvents';
-import { openTab, pressButton } from '@/test/support/userActions';
 
 test('shows the notice while notifications are denied', async () => {
   await renderApp({ coupons: [createCoupon()], permissionStatus: 'denied' });

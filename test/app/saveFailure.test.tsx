@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { createCoupon } from '@/test/support/createCoupon';
+import { swipeLeft } from '@/test/support/actions/swipeLeft';
+import { advanceClock } from '@/test/support/actions/systemEvents';
+import { pressButton } from '@/test/support/actions/userActions';
+import { createCoupon } from '@/test/support/data/createCoupon';
 import { readStoredState } from '@/test/support/readStoredState';
 import { renderApp } from '@/test/support/renderApp';
-import { swipeLeft } from '@/test/support/swipeLeft';
-import { advanceClock } from '@/test/support/systemEvents';
-import { pressButton } from '@/test/support/userActions';
 
 const FAILURE_MESSAGE = /Your last changes aren’t saved/;
 

@@ -1,9 +1,9 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { ShareCardContent } from '@/components/shareCard/ShareCardContent';
-import { queryBarcodeSymbol, renderCouponDetail } from '@/test/support/couponScreens';
-import { createCoupon, createRedeemedCoupon } from '@/test/support/createCoupon';
-import { pressButton } from '@/test/support/userActions';
+import { queryBarcodeSymbol, renderCouponDetail } from '@/test/support/actions/couponScreens';
+import { pressButton } from '@/test/support/actions/userActions';
+import { createCoupon, createRedeemedCoupon } from '@/test/support/data/createCoupon';
 
 async function renderShareCard(coupon = createCoupon()) {
   const services = await renderCouponDetail([coupon]);

@@ -1,10 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { generateCoupons } from '@/dev/generateCoupons';
-import { createCoupon, createRedeemedCoupon } from '@/test/support/createCoupon';
+import {
+  advanceClock,
+  changeAppState,
+  pressAndroidBack,
+} from '@/test/support/actions/systemEvents';
+import { pressButton, selectOption } from '@/test/support/actions/userActions';
+import { createCoupon, createRedeemedCoupon } from '@/test/support/data/createCoupon';
 import { renderApp } from '@/test/support/renderApp';
-import { advanceClock, changeAppState, pressAndroidBack } from '@/test/support/systemEvents';
-import { pressButton, selectOption } from '@/test/support/userActions';
 
 function listCardStores() {
   return screen

@@ -1,11 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { createCoupon } from '@/test/support/createCoupon';
+import { swipeLeft } from '@/test/support/actions/swipeLeft';
+import { advanceClock } from '@/test/support/actions/systemEvents';
+import { createCoupon } from '@/test/support/data/createCoupon';
 import { readStoredState } from '@/test/support/readStoredState';
 import { launchApp, renderApp } from '@/test/support/renderApp';
-import { swipeLeft } from '@/test/support/swipeLeft';
-import { advanceClock } from '@/test/support/systemEvents';
 
 function queryCard(storeName) {
   return screen.queryByRole('button', { name: new RegExp(`^${storeName},`) });

@@ -5,7 +5,7 @@ import { AccessibilityInfo, Text } from 'react-native';
 import { ModalSheet } from '@/components/ui/sheets/ModalSheet';
 import { SheetHost } from '@/components/ui/sheets/SheetHost';
 import { I18N_INSTANCES } from '@/locales/i18n';
-import { advanceClock } from '@/test/support/systemEvents';
+import { advanceClock } from '@/test/support/actions/systemEvents';
 
 // Jest sends no layout events, so the library mounts a sheet but never starts its animation.
 // `src` is the entry that Metro bundles. The worklets of the CommonJS build do not run.

@@ -4,8 +4,8 @@ import { Text } from 'react-native';
 
 import { SwipeToDelete } from '@/components/wallet/SwipeToDelete';
 import { I18N_INSTANCES } from '@/locales/i18n';
-import { startDrag } from '@/test/support/startDrag';
-import { advanceClock } from '@/test/support/systemEvents';
+import { startDrag } from '@/test/support/actions/startDrag';
+import { advanceClock } from '@/test/support/actions/systemEvents';
 
 const SETTLING_DURATION_MS = 1000;
 

@@ -2,8 +2,8 @@ import fc from 'fast-check';
 
 import { encodeBarcode } from '@/domain/barcodeEncoding';
 import { decodeBarcodes } from '@/scripts/decodeBarcodes';
-import { BARCODE_ARBITRARIES } from '@/test/support/barcodeArbitraries';
-import { createBarcode } from '@/test/support/createBarcode';
+import { BARCODE_ARBITRARIES } from '@/test/support/data/barcodeArbitraries';
+import { createBarcode } from '@/test/support/data/createBarcode';
 import { BARCODE_FORMATS } from '@/types/barcode';
 
 const MODULE_SIZE = 3;

@@ -1,8 +1,8 @@
-/** @jest-environment ./test/support/timeZoneEnvironment.js */
+/** @jest-environment ./test/support/setup/timeZoneEnvironment.js */
 import { DEFAULT_SETTINGS } from '@/constants/defaultSettings';
 import { applyEdit, applyRedemption } from '@/domain/coupon/couponLifecycle';
 import { listReminderTimes } from '@/domain/reminders/reminderTimes';
-import { createCoupon } from '@/test/support/createCoupon';
+import { createCoupon } from '@/test/support/data/createCoupon';
 import { addCalendarDays, countDaysBetween } from '@/utils/calendarDate';
 
 describe.each([

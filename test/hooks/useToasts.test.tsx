@@ -1,7 +1,7 @@
 import { act, renderHook } from '@testing-library/react-native';
 
 import { ToastProvider, useShowToast, useVisibleToasts } from '@/hooks/ui/use-toasts';
-import { advanceClock } from '@/test/support/systemEvents';
+import { advanceClock } from '@/test/support/actions/systemEvents';
 
 test('keeps only a toast with an action after 2.5 seconds', async () => {
   const { result } = renderHook(() => ({ showToast: useShowToast(), toasts: useVisibleToasts() }), {

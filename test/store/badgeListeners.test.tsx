@@ -9,13 +9,13 @@ import {
 } from '@/store/coupons/couponActions';
 import { createAppStore } from '@/store/createAppStore';
 import { loadStoredState } from '@/store/persistence/loadStoredState';
-import { createCoupon } from '@/test/support/createCoupon';
 import { createTestServices } from '@/test/support/createTestServices';
+import { createCoupon } from '@/test/support/data/createCoupon';
 import {
   createExpiredCoupon,
   createRedemption,
   createRedemptions,
-} from '@/test/support/historyCoupons';
+} from '@/test/support/data/historyCoupons';
 import { TEST_NOW } from '@/test/support/testClock';
 
 async function getStateAfterActions(coupons, actions = []) {

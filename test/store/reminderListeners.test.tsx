@@ -10,8 +10,8 @@ import {
 import { createAppStore } from '@/store/createAppStore';
 import { loadStoredState } from '@/store/persistence/loadStoredState';
 import { updateSettings } from '@/store/settingsSlice';
-import { createCoupon } from '@/test/support/createCoupon';
 import { createTestServices } from '@/test/support/createTestServices';
+import { createCoupon } from '@/test/support/data/createCoupon';
 import { readStoredState } from '@/test/support/readStoredState';
 
 const coupon = createCoupon({ expiryDate: '2027-01-16' });

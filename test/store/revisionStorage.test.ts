@@ -4,7 +4,7 @@ import { generateCoupons } from '@/dev/generateCoupons';
 import { readRawEntries, writeRevision } from '@/store/persistence/revisionStorage';
 import { serializeState } from '@/store/persistence/stateSerialization';
 import storedStateV1 from '@/test/fixtures/stored-state-v1.json';
-import { createCoupon } from '@/test/support/createCoupon';
+import { createCoupon } from '@/test/support/data/createCoupon';
 import { readStoredState } from '@/test/support/readStoredState';
 
 const ANDROID_VALUE_LIMIT_BYTES = 2 * 1024 * 1024;

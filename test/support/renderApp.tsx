@@ -1,8 +1,8 @@
 import { render } from '@testing-library/react-native';
 
 import { AppRoot } from '@/app/app-root';
+import { advanceClock, installSystemEventSpies } from '@/test/support/actions/systemEvents';
 import { createTestServices } from '@/test/support/createTestServices';
-import { advanceClock, installSystemEventSpies } from '@/test/support/systemEvents';
 
 /** Launches the app on existing fakes: after changing one, or to relaunch after `screen.unmount()`. */
 export async function launchApp(services) {

@@ -62,7 +62,7 @@ export function readPrintedDates(
   chain: Chain | null,
   today: CalendarDate,
 ): PrintedDate[] {
-  function guessRole(token: DateToken): PrintedDate['role'] {
+  function inferRole(token: DateToken): PrintedDate['role'] {
     if (!chain?.printsExpiryDate || !canBeExpiryDate(token, text)) return 'unlabelled';
     return token.date > today ? 'expiry' : 'ambiguous';
   }
@@ -78,7 +78,7 @@ export function readPrintedDates(
     const role =
       findLabelRole(lineStart) ??
       (hasTime ? 'issue' : findRoleOnEarlierLines(textBefore, chain)) ??
-      guessRole(token);
+      inferRole(token);
     const date = listDateReadings(token.date, text).find(
       (reading) =>
         !contradictsWeekday(reading, lineStart) && (role !== 'issue' || reading <= today),

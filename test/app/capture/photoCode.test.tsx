@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { readGalleryPhoto, readStoredCoupons } from '@/test/support/captureActions';
+import { readGalleryPhoto, readStoredCoupons } from '@/test/support/actions/captureActions';
+import { enterText, pressButton } from '@/test/support/actions/userActions';
 import { renderApp } from '@/test/support/renderApp';
-import { enterText, pressButton } from '@/test/support/userActions';
 
 const BARCODE = { code: '9841000000000179949600001004', format: 'CODE128', hasLeadingFnc1: false };
 const TEXT_LINES = ['Biedronka', 'Suma: 10,00zł', BARCODE.code];

@@ -5,11 +5,11 @@ import {
   readGalleryPhoto,
   readStoredCoupons,
   startAddingCoupon,
-} from '@/test/support/captureActions';
-import { createCoupon } from '@/test/support/createCoupon';
+} from '@/test/support/actions/captureActions';
+import { advanceClock, pressAndroidBack } from '@/test/support/actions/systemEvents';
+import { pressButton } from '@/test/support/actions/userActions';
+import { createCoupon } from '@/test/support/data/createCoupon';
 import { renderApp } from '@/test/support/renderApp';
-import { advanceClock, pressAndroidBack } from '@/test/support/systemEvents';
-import { pressButton } from '@/test/support/userActions';
 
 const UNREADABLE_MESSAGE = 'Couldn’t read – fill in manually.';
 

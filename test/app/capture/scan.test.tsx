@@ -5,11 +5,11 @@ import {
   SAMPLE_EAN13,
   scanSample,
   startAddingCoupon,
-} from '@/test/support/captureActions';
-import { createCoupon, createRedeemedCoupon } from '@/test/support/createCoupon';
+} from '@/test/support/actions/captureActions';
+import { advanceClock, changeAppState } from '@/test/support/actions/systemEvents';
+import { pressButton } from '@/test/support/actions/userActions';
+import { createCoupon, createRedeemedCoupon } from '@/test/support/data/createCoupon';
 import { renderApp } from '@/test/support/renderApp';
-import { advanceClock, changeAppState } from '@/test/support/systemEvents';
-import { pressButton } from '@/test/support/userActions';
 
 function queryScanner() {
   return screen.queryByTestId('scanner-view', { includeHiddenElements: true });

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { queryHeading, scanSample } from '@/test/support/captureActions';
+import { queryHeading, scanSample } from '@/test/support/actions/captureActions';
+import { advanceClock } from '@/test/support/actions/systemEvents';
+import { pressButton } from '@/test/support/actions/userActions';
 import { renderApp } from '@/test/support/renderApp';
-import { advanceClock } from '@/test/support/systemEvents';
-import { pressButton } from '@/test/support/userActions';
 
 beforeEach(async () => {
   await renderApp();

@@ -6,11 +6,11 @@ import {
   readStoredCoupons,
   scanSample,
   startAddingCoupon,
-} from '@/test/support/captureActions';
-import { createCoupon } from '@/test/support/createCoupon';
+} from '@/test/support/actions/captureActions';
+import { advanceClock, pressAndroidBack } from '@/test/support/actions/systemEvents';
+import { enterText, pressButton, selectOption } from '@/test/support/actions/userActions';
+import { createCoupon } from '@/test/support/data/createCoupon';
 import { renderApp } from '@/test/support/renderApp';
-import { advanceClock, pressAndroidBack } from '@/test/support/systemEvents';
-import { enterText, pressButton, selectOption } from '@/test/support/userActions';
 
 test('leaves an unchanged form without a prompt', async () => {
   await renderApp();

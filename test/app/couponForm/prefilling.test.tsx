@@ -7,10 +7,10 @@ import {
   SAMPLE_EAN13,
   scanSample,
   startAddingCoupon,
-} from '@/test/support/captureActions';
-import { createCoupon } from '@/test/support/createCoupon';
+} from '@/test/support/actions/captureActions';
+import { enterText, pressButton, selectOption } from '@/test/support/actions/userActions';
+import { createCoupon } from '@/test/support/data/createCoupon';
 import { renderApp } from '@/test/support/renderApp';
-import { enterText, pressButton, selectOption } from '@/test/support/userActions';
 
 test('names what was read and the source of the expiry date', async () => {
   await renderApp();

@@ -8,12 +8,12 @@ import {
   SAMPLE_EAN13,
   scanSample,
   startAddingCoupon,
-} from '@/test/support/captureActions';
-import { createCoupon } from '@/test/support/createCoupon';
+} from '@/test/support/actions/captureActions';
+import { swipeLeft } from '@/test/support/actions/swipeLeft';
+import { advanceClock } from '@/test/support/actions/systemEvents';
+import { enterText, pressButton, selectOption } from '@/test/support/actions/userActions';
+import { createCoupon } from '@/test/support/data/createCoupon';
 import { renderApp } from '@/test/support/renderApp';
-import { swipeLeft } from '@/test/support/swipeLeft';
-import { advanceClock } from '@/test/support/systemEvents';
-import { enterText, pressButton, selectOption } from '@/test/support/userActions';
 
 test('saves a coupon without a code from a typed store', async () => {
   const { storage } = await renderApp();

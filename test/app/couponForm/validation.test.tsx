@@ -6,10 +6,10 @@ import {
   readStoredCoupons,
   SAMPLE_EAN13,
   startAddingCoupon,
-} from '@/test/support/captureActions';
-import { createCoupon } from '@/test/support/createCoupon';
+} from '@/test/support/actions/captureActions';
+import { enterText, pressButton, selectOption } from '@/test/support/actions/userActions';
+import { createCoupon } from '@/test/support/data/createCoupon';
 import { renderApp } from '@/test/support/renderApp';
-import { enterText, pressButton, selectOption } from '@/test/support/userActions';
 
 function getErrorMessages() {
   return screen.queryAllByRole('alert').map((alert) => alert.props.children);

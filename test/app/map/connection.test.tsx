@@ -7,9 +7,9 @@ import {
   reopenMapTab,
   setPosition,
   WARSAW,
-} from '@/test/support/mapTab';
-import { advanceClock, changeAppState } from '@/test/support/systemEvents';
-import { openTab, pressButton } from '@/test/support/userActions';
+} from '@/test/support/actions/mapTab';
+import { advanceClock, changeAppState } from '@/test/support/actions/systemEvents';
+import { openTab, pressButton } from '@/test/support/actions/userActions';
 
 async function renderOutdatedCache(outcome) {
   const services = await renderMapTab();

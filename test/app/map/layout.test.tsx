@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { getMapView, renderMapTab } from '@/test/support/mapTab';
+import { getMapView, renderMapTab } from '@/test/support/actions/mapTab';
 
 function setPanelHeight(height) {
   const heading = screen.getByRole('heading', { name: 'Find machines near you' });

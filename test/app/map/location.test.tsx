@@ -7,9 +7,9 @@ import {
   relaunchOnMapTab,
   renderMapTab,
   setPosition,
-} from '@/test/support/mapTab';
-import { advanceClock, changeAppState } from '@/test/support/systemEvents';
-import { enterText, pressButton } from '@/test/support/userActions';
+} from '@/test/support/actions/mapTab';
+import { advanceClock, changeAppState } from '@/test/support/actions/systemEvents';
+import { enterText, pressButton } from '@/test/support/actions/userActions';
 
 const NEAR_LODZ = { lat: expect.closeTo(51.77, 1), lon: expect.closeTo(19.47, 1) };
 

@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createCoupon, createRedeemedCoupon } from '@/test/support/createCoupon';
-import { getMapView, getRowLabels, renderMapTab } from '@/test/support/mapTab';
+import { getMapView, getRowLabels, renderMapTab } from '@/test/support/actions/mapTab';
+import { advanceClock, pressAndroidBack } from '@/test/support/actions/systemEvents';
+import { openTab, pressButton, selectOption } from '@/test/support/actions/userActions';
+import { createCoupon, createRedeemedCoupon } from '@/test/support/data/createCoupon';
 import { renderApp } from '@/test/support/renderApp';
-import { advanceClock, pressAndroidBack } from '@/test/support/systemEvents';
-import { openTab, pressButton, selectOption } from '@/test/support/userActions';
 
 function findMarker(name) {
   return getMapView().props.machines.find((machine) => machine.name === name);

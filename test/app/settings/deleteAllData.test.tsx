@@ -1,15 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
-import { createPersistedState } from '@/test/support/backupFiles';
-import { createCoupon, createRedeemedCoupon } from '@/test/support/createCoupon';
-import { readStoredState } from '@/test/support/readStoredState';
-import { renderApp } from '@/test/support/renderApp';
 import {
   CONFIRMATION_LABEL,
   confirmDeleteAll,
   renderSettings,
-} from '@/test/support/settingsActions';
-import { enterText, openTab, pressButton } from '@/test/support/userActions';
+} from '@/test/support/actions/settingsActions';
+import { enterText, openTab, pressButton } from '@/test/support/actions/userActions';
+import { createPersistedState } from '@/test/support/data/backupFiles';
+import { createCoupon, createRedeemedCoupon } from '@/test/support/data/createCoupon';
+import { readStoredState } from '@/test/support/readStoredState';
+import { renderApp } from '@/test/support/renderApp';
 
 test('states the value of the active coupons first', async () => {
   await renderSettings({ coupons: [createCoupon(), createCoupon(), createRedeemedCoupon()] });

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createCoupon } from '@/test/support/createCoupon';
-import { renderSettings } from '@/test/support/settingsActions';
-import { pressButton } from '@/test/support/userActions';
+import { renderSettings } from '@/test/support/actions/settingsActions';
+import { pressButton } from '@/test/support/actions/userActions';
+import { createCoupon } from '@/test/support/data/createCoupon';
 
 const EXPORT_BUTTON = 'Export JSON backup';
 

@@ -2,12 +2,12 @@ import { screen } from '@testing-library/react-native';
 import fc from 'fast-check';
 
 import { MAX_BACKUP_BYTE_COUNT } from '@/domain/backup/backupLimits';
-import { persistedStateArbitrary } from '@/test/support/backupArbitraries';
-import { createBackupText } from '@/test/support/backupFiles';
-import { createCoupon, createRedeemedCoupon } from '@/test/support/createCoupon';
+import { pickBackupFile, renderSettings } from '@/test/support/actions/settingsActions';
+import { pressButton } from '@/test/support/actions/userActions';
+import { persistedStateArbitrary } from '@/test/support/data/backupArbitraries';
+import { createBackupText } from '@/test/support/data/backupFiles';
+import { createCoupon, createRedeemedCoupon } from '@/test/support/data/createCoupon';
 import { readStoredState } from '@/test/support/readStoredState';
-import { pickBackupFile, renderSettings } from '@/test/support/settingsActions';
-import { pressButton } from '@/test/support/userActions';
 
 const LATER = '2027-01-09T10:00:00.000Z';
 

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { createBackupText } from '@/test/support/backupFiles';
-import { createCoupon, createRedeemedCoupon } from '@/test/support/createCoupon';
+import { pickBackupFile, renderSettings } from '@/test/support/actions/settingsActions';
+import { openTab, pressButton } from '@/test/support/actions/userActions';
+import { createBackupText } from '@/test/support/data/backupFiles';
+import { createCoupon, createRedeemedCoupon } from '@/test/support/data/createCoupon';
 import { launchApp } from '@/test/support/renderApp';
-import { pickBackupFile, renderSettings } from '@/test/support/settingsActions';
-import { openTab, pressButton } from '@/test/support/userActions';
 
 async function importAndRelaunch(coupons) {
   const services = await renderSettings();

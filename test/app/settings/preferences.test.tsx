@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { version } from '@/package.json';
+import { renderSettings } from '@/test/support/actions/settingsActions';
+import { enterText, pressButton, selectOption } from '@/test/support/actions/userActions';
 import { readStoredState } from '@/test/support/readStoredState';
-import { renderSettings } from '@/test/support/settingsActions';
-import { enterText, pressButton, selectOption } from '@/test/support/userActions';
 
 test('saves a deposit typed with a decimal comma', async () => {
   const { storage } = await renderSettings();

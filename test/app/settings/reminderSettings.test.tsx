@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { createCoupon } from '@/test/support/createCoupon';
-import { renderSettings } from '@/test/support/settingsActions';
-import { changeAppState } from '@/test/support/systemEvents';
-import { confirmDateTime, pressButton } from '@/test/support/userActions';
+import { renderSettings } from '@/test/support/actions/settingsActions';
+import { changeAppState } from '@/test/support/actions/systemEvents';
+import { confirmDateTime, pressButton } from '@/test/support/actions/userActions';
+import { createCoupon } from '@/test/support/data/createCoupon';
 
 test('moves the reminders to the chosen minute', async () => {
   const { notifier } = await renderSettings({ coupons: [createCoupon()] });

@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { createCoupon } from '@/test/support/createCoupon';
-import { createRedemption } from '@/test/support/historyCoupons';
+import { advanceClock } from '@/test/support/actions/systemEvents';
+import { openTab, pressButton } from '@/test/support/actions/userActions';
+import { createCoupon } from '@/test/support/data/createCoupon';
+import { createRedemption } from '@/test/support/data/historyCoupons';
 import { readStoredState } from '@/test/support/readStoredState';
 import { renderApp } from '@/test/support/renderApp';
-import { advanceClock } from '@/test/support/systemEvents';
-import { openTab, pressButton } from '@/test/support/userActions';
 
 const CELEBRATION_DURATION_MS = 3500;
 

@@ -1,9 +1,9 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { createRedemption } from '@/test/support/historyCoupons';
+import { advanceClock } from '@/test/support/actions/systemEvents';
+import { openTab, pressButton, selectOption } from '@/test/support/actions/userActions';
+import { createRedemption } from '@/test/support/data/historyCoupons';
 import { renderApp } from '@/test/support/renderApp';
-import { advanceClock } from '@/test/support/systemEvents';
-import { openTab, pressButton, selectOption } from '@/test/support/userActions';
 
 const COUPONS = [
   createRedemption('2025-11-10', { networkId: 'aldi' }),

@@ -3,10 +3,10 @@ import { FlatList } from 'react-native';
 
 import { generateCoupons } from '@/dev/generateCoupons';
 import * as periodSummary from '@/domain/stats/periodSummary';
-import { createCoupon } from '@/test/support/createCoupon';
-import { createExpiredCoupon, createRedemption } from '@/test/support/historyCoupons';
+import { openTab, pressButton, selectOption } from '@/test/support/actions/userActions';
+import { createCoupon } from '@/test/support/data/createCoupon';
+import { createExpiredCoupon, createRedemption } from '@/test/support/data/historyCoupons';
 import { renderApp } from '@/test/support/renderApp';
-import { openTab, pressButton, selectOption } from '@/test/support/userActions';
 
 const COUPONS = [
   createRedemption('2026-01-15', { networkId: 'aldi', amountGrosze: 100 }),

@@ -2,10 +2,10 @@ import { screen } from '@testing-library/react-native';
 import { StatusBar } from 'react-native';
 import { Svg } from 'react-native-svg';
 
-import { queryBarcodeSymbol, renderTill } from '@/test/support/couponScreens';
-import { createCoupon, createRedeemedCoupon } from '@/test/support/createCoupon';
+import { queryBarcodeSymbol, renderTill } from '@/test/support/actions/couponScreens';
+import { pressButton } from '@/test/support/actions/userActions';
+import { createCoupon, createRedeemedCoupon } from '@/test/support/data/createCoupon';
 import { readStoredState } from '@/test/support/readStoredState';
-import { pressButton } from '@/test/support/userActions';
 
 jest.mock('react-native/Libraries/Utilities/useColorScheme', () => ({
   __esModule: true,

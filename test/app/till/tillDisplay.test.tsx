@@ -1,9 +1,9 @@
 import { act, fireEvent } from '@testing-library/react-native';
 
-import { queryBarcodeSymbol, renderTill } from '@/test/support/couponScreens';
-import { createCoupon } from '@/test/support/createCoupon';
-import { changeAppState } from '@/test/support/systemEvents';
-import { pressButton } from '@/test/support/userActions';
+import { queryBarcodeSymbol, renderTill } from '@/test/support/actions/couponScreens';
+import { changeAppState } from '@/test/support/actions/systemEvents';
+import { pressButton } from '@/test/support/actions/userActions';
+import { createCoupon } from '@/test/support/data/createCoupon';
 
 test('a tap on the code restores the brightness and another maximizes it', async () => {
   const { display } = await renderTill([createCoupon()]);

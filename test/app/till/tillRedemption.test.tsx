@@ -1,11 +1,15 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { queryBarcodeSymbol, readStoredStatuses, renderTill } from '@/test/support/couponScreens';
-import { createCoupon } from '@/test/support/createCoupon';
+import {
+  queryBarcodeSymbol,
+  readStoredStatuses,
+  renderTill,
+} from '@/test/support/actions/couponScreens';
+import { advanceClock } from '@/test/support/actions/systemEvents';
+import { pressButton } from '@/test/support/actions/userActions';
+import { createCoupon } from '@/test/support/data/createCoupon';
 import { readStoredState } from '@/test/support/readStoredState';
-import { advanceClock } from '@/test/support/systemEvents';
 import { TEST_NOW } from '@/test/support/testClock';
-import { pressButton } from '@/test/support/userActions';
 
 const COUPONS = [
   createCoupon({ amountGrosze: 350, expiryDate: '2027-01-20' }),

@@ -2,8 +2,8 @@ import { DEFAULT_SETTINGS } from '@/constants/defaultSettings';
 import { describeBackupError } from '@/domain/backup/backupError';
 import { parseBackup } from '@/domain/backup/parseBackup';
 import { getTranslator } from '@/locales/i18n';
-import { createBackupText } from '@/test/support/backupFiles';
-import { createCoupon } from '@/test/support/createCoupon';
+import { createBackupText } from '@/test/support/data/backupFiles';
+import { createCoupon } from '@/test/support/data/createCoupon';
 
 function describeRejection(overrides) {
   return describeBackupError(parseBackup(createBackupText(overrides)).error, getTranslator('en'));

@@ -1,8 +1,8 @@
 import { DEFAULT_SETTINGS } from '@/constants/defaultSettings';
 import { mergeBackup } from '@/domain/backup/mergeBackup';
 import { mergeCoupons } from '@/domain/backup/mergeCoupons';
-import { createBackup, createPersistedState } from '@/test/support/backupFiles';
-import { createCoupon, createRedeemedCoupon } from '@/test/support/createCoupon';
+import { createBackup, createPersistedState } from '@/test/support/data/backupFiles';
+import { createCoupon, createRedeemedCoupon } from '@/test/support/data/createCoupon';
 
 const EARLIER = '2027-01-09T09:00:00.000Z';
 const LATER = '2027-01-09T10:00:00.000Z';

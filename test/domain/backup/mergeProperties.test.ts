@@ -3,8 +3,8 @@ import fc from 'fast-check';
 import { mergeCoupons } from '@/domain/backup/mergeCoupons';
 import { parseBackup } from '@/domain/backup/parseBackup';
 import { getDuplicateKey } from '@/domain/coupon/couponIdentity';
-import { collidingCouponArbitrary } from '@/test/support/backupArbitraries';
-import { createBackupText } from '@/test/support/backupFiles';
+import { collidingCouponArbitrary } from '@/test/support/data/backupArbitraries';
+import { createBackupText } from '@/test/support/data/backupFiles';
 import { compareStrings } from '@/utils/text';
 
 const localArbitrary = fc.uniqueArray(collidingCouponArbitrary, { selector: ({ id }) => id });

@@ -1,7 +1,7 @@
 import { DEFAULT_SETTINGS } from '@/constants/defaultSettings';
 import { parseBackup } from '@/domain/backup/parseBackup';
-import { createBackupText } from '@/test/support/backupFiles';
-import { createCoupon, createRedeemedCoupon } from '@/test/support/createCoupon';
+import { createBackupText } from '@/test/support/data/backupFiles';
+import { createCoupon, createRedeemedCoupon } from '@/test/support/data/createCoupon';
 
 function parseFile(overrides) {
   return parseBackup(createBackupText(overrides)).backup;

@@ -5,9 +5,9 @@ import { parseBackup } from '@/domain/backup/parseBackup';
 import { findReplaceLosses, replaceWithBackup } from '@/domain/backup/replaceWithBackup';
 import { serializeBackup } from '@/domain/backup/serializeBackup';
 import { getTranslator } from '@/locales/i18n';
-import { persistedStateArbitrary } from '@/test/support/backupArbitraries';
-import { createBackup, createPersistedState } from '@/test/support/backupFiles';
-import { createCoupon } from '@/test/support/createCoupon';
+import { persistedStateArbitrary } from '@/test/support/data/backupArbitraries';
+import { createBackup, createPersistedState } from '@/test/support/data/backupFiles';
+import { createCoupon } from '@/test/support/data/createCoupon';
 
 function countChanges(localCoupons, importedCoupons) {
   const localState = createPersistedState({ coupons: localCoupons });

@@ -1,12 +1,12 @@
 import { getBadgeCaption } from '@/domain/badges/badgeCaption';
 import { listBadgeStates } from '@/domain/badges/badgeProgress';
 import { groupCouponsByMonth } from '@/domain/stats/monthGroups';
-import { createCoupon } from '@/test/support/createCoupon';
+import { createCoupon } from '@/test/support/data/createCoupon';
 import {
   createExpiredCoupon,
   createRedemption,
   createRedemptions,
-} from '@/test/support/historyCoupons';
+} from '@/test/support/data/historyCoupons';
 import { TEST_NOW, TEST_TODAY } from '@/test/support/testClock';
 
 function getCaption(badgeId, coupons) {

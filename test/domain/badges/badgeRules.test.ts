@@ -1,10 +1,10 @@
 import { findNewBadges } from '@/domain/badges/badgeRules';
-import { createCoupon, createRedeemedCoupon } from '@/test/support/createCoupon';
+import { createCoupon, createRedeemedCoupon } from '@/test/support/data/createCoupon';
 import {
   createExpiredCoupon,
   createRedemption,
   createRedemptions,
-} from '@/test/support/historyCoupons';
+} from '@/test/support/data/historyCoupons';
 
 function findBadge(badgeId, coupons) {
   return findNewBadges(coupons, []).find((badge) => badge.id === badgeId);

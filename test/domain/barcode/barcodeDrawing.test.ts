@@ -1,7 +1,7 @@
 import { drawBarcode } from '@/domain/barcode/barcodeDrawing';
 import { encodeBarcode } from '@/domain/barcodeEncoding';
 import { decodeBarcodes } from '@/scripts/decodeBarcodes';
-import { createBarcode } from '@/test/support/createBarcode';
+import { createBarcode } from '@/test/support/data/createBarcode';
 import { rasterizeDrawing } from '@/test/support/rasterizeDrawing';
 
 const PIXEL_RATIOS = [1.5, 2, 2.625, 2.75, 3, 3.5];

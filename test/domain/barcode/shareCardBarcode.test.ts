@@ -4,8 +4,8 @@ import sharp from 'sharp';
 import { SHARE_CARD_SIZE } from '@/constants/shareCard';
 import { drawShareCardBarcode } from '@/domain/barcode/shareCardBarcode';
 import { decodeBarcodes } from '@/scripts/decodeBarcodes';
-import { BARCODE_ARBITRARIES } from '@/test/support/barcodeArbitraries';
-import { createBarcode } from '@/test/support/createBarcode';
+import { BARCODE_ARBITRARIES } from '@/test/support/data/barcodeArbitraries';
+import { createBarcode } from '@/test/support/data/createBarcode';
 import { rasterizeDrawing } from '@/test/support/rasterizeDrawing';
 
 const VOUCHER_ARBITRARIES = {

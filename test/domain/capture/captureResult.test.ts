@@ -1,5 +1,5 @@
 import { findCouponByCode } from '@/domain/capture/captureResult';
-import { createCoupon, createRedeemedCoupon } from '@/test/support/createCoupon';
+import { createCoupon, createRedeemedCoupon } from '@/test/support/data/createCoupon';
 
 test('prefers the active coupon among several networks with the same code', () => {
   const activeCoupon = createCoupon({ code: '123', networkId: 'aldi' });

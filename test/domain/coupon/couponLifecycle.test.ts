@@ -4,7 +4,7 @@ import {
   refreshStatus,
   revertRedemption,
 } from '@/domain/coupon/couponLifecycle';
-import { createCoupon, createRedeemedCoupon } from '@/test/support/createCoupon';
+import { createCoupon, createRedeemedCoupon } from '@/test/support/data/createCoupon';
 import { TEST_NOW, TEST_TODAY } from '@/test/support/testClock';
 
 const now = TEST_NOW.toISOString();

@@ -1,6 +1,6 @@
 import { describeCouponStatus } from '@/domain/coupon/couponUrgency';
 import { getTranslator } from '@/locales/i18n';
-import { createCoupon } from '@/test/support/createCoupon';
+import { createCoupon } from '@/test/support/data/createCoupon';
 import { TEST_TODAY } from '@/test/support/testClock';
 
 test.each([

@@ -1,6 +1,6 @@
 import { createExtremeCoupons, createSampleCoupons } from '@/dev/sampleCoupons';
 import { findCouponErrors } from '@/domain/coupon/couponValidation';
-import { createCoupon } from '@/test/support/createCoupon';
+import { createCoupon } from '@/test/support/data/createCoupon';
 
 test.each([
   ['1 grosz', { amountGrosze: 1 }],

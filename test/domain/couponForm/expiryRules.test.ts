@@ -4,8 +4,12 @@ import {
   findLongerChainDays,
 } from '@/domain/couponForm/expiryRules';
 import { convertCouponToValues } from '@/domain/couponForm/formValues';
-import { createCoupon } from '@/test/support/createCoupon';
-import { createFormValues, createPhotoValues, FORM_ENVIRONMENT } from '@/test/support/formValues';
+import { createCoupon } from '@/test/support/data/createCoupon';
+import {
+  createFormValues,
+  createPhotoValues,
+  FORM_ENVIRONMENT,
+} from '@/test/support/data/formValues';
 
 test.each([
   ['defaultPeriod', '2027-02-08', '2027-01-31'],

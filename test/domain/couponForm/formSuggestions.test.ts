@@ -1,5 +1,5 @@
 import { convertValuesToFields } from '@/domain/couponForm/formValues';
-import { createFormValues, createPhotoValues, typeCode } from '@/test/support/formValues';
+import { createFormValues, createPhotoValues, typeCode } from '@/test/support/data/formValues';
 
 const CURRENT_BIEDRONKA_CODE = '9841000000000179949600001004';
 const MAY_BIEDRONKA_CODE = '9841000000000177858000000154';

@@ -1,7 +1,7 @@
 import { findFormErrors } from '@/domain/couponForm/formErrors';
 import { convertCouponToValues, convertValuesToFields } from '@/domain/couponForm/formValues';
-import { createCoupon } from '@/test/support/createCoupon';
-import { FORM_ENVIRONMENT } from '@/test/support/formValues';
+import { createCoupon } from '@/test/support/data/createCoupon';
+import { FORM_ENVIRONMENT } from '@/test/support/data/formValues';
 
 function createEditedValues(coupon, changes) {
   return { ...convertCouponToValues(coupon, FORM_ENVIRONMENT), ...changes };

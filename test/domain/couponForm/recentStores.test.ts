@@ -1,5 +1,5 @@
 import { listRecentCustomStores } from '@/domain/couponForm/recentStores';
-import { createCoupon } from '@/test/support/createCoupon';
+import { createCoupon } from '@/test/support/data/createCoupon';
 
 /** Each coupon is created one day after the previous one. */
 function createCustomCoupons(...storeNames) {

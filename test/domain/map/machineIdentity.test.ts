@@ -1,5 +1,5 @@
 import { findMachineIssuer, getMachineTitle } from '@/domain/map/machineIdentity';
-import { createMachine } from '@/test/support/createMachine';
+import { createMachine } from '@/test/support/data/createMachine';
 
 test.each([
   [{ name: 'Butelkomat', brand: 'Tomra', operator: 'Lidl' }, 'Butelkomat'],

@@ -1,5 +1,5 @@
 import { createReminderBuilder } from '@/domain/reminders/reminderContent';
-import { createCoupon } from '@/test/support/createCoupon';
+import { createCoupon } from '@/test/support/data/createCoupon';
 
 const buildReminder = createReminderBuilder();
 const triggerTime = new Date(2027, 0, 12, 18);

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { DEFAULT_SETTINGS } from '@/constants/defaultSettings';
 import { planReminders } from '@/domain/reminders/reminderPlan';
-import { createCoupon, createRedeemedCoupon } from '@/test/support/createCoupon';
+import { createCoupon, createRedeemedCoupon } from '@/test/support/data/createCoupon';
 import { TEST_NOW, TEST_TODAY } from '@/test/support/testClock';
 import { addCalendarDays, getCalendarDate } from '@/utils/calendarDate';
 

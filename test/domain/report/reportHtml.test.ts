@@ -2,12 +2,12 @@ import fc from 'fast-check';
 
 import { DEFAULT_SETTINGS } from '@/constants/defaultSettings';
 import { buildReportHtml } from '@/domain/report/reportHtml';
-import { createCoupon, createRedeemedCoupon } from '@/test/support/createCoupon';
+import { createCoupon, createRedeemedCoupon } from '@/test/support/data/createCoupon';
 import {
   createExpiredCoupon,
   createRedemption,
   createRedemptions,
-} from '@/test/support/historyCoupons';
+} from '@/test/support/data/historyCoupons';
 import { TEST_TODAY } from '@/test/support/testClock';
 
 const TAG_PATTERN = /<[^>]*>/g;

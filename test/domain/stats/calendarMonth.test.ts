@@ -1,4 +1,4 @@
-/** @jest-environment ./test/support/timeZoneEnvironment.js */
+/** @jest-environment ./test/support/setup/timeZoneEnvironment.js */
 import { format } from 'date-fns/format';
 import fc from 'fast-check';
 

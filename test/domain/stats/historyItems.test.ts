@@ -1,6 +1,6 @@
 import { buildHistoryItems } from '@/domain/stats/historyItems';
 import { groupCouponsByMonth } from '@/domain/stats/monthGroups';
-import { createExpiredCoupon, createRedemption } from '@/test/support/historyCoupons';
+import { createExpiredCoupon, createRedemption } from '@/test/support/data/historyCoupons';
 
 const GROUPS = groupCouponsByMonth([
   createRedemption('2026-12-20', { id: 'third' }),

@@ -5,8 +5,8 @@ import { generateCoupons } from '@/dev/generateCoupons';
 import { isRedeemed } from '@/domain/coupon/couponLifecycle';
 import { groupCouponsByMonth } from '@/domain/stats/monthGroups';
 import { listYears, summarizePeriod } from '@/domain/stats/periodSummary';
-import { createCoupon } from '@/test/support/createCoupon';
-import { createExpiredCoupon, createRedemption } from '@/test/support/historyCoupons';
+import { createCoupon } from '@/test/support/data/createCoupon';
+import { createExpiredCoupon, createRedemption } from '@/test/support/data/historyCoupons';
 import { TEST_TODAY } from '@/test/support/testClock';
 import { sumGrosze } from '@/utils/money';
 

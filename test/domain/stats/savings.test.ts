@@ -2,8 +2,8 @@ import { DEFAULT_SETTINGS } from '@/constants/defaultSettings';
 import { groupCouponsByMonth } from '@/domain/stats/monthGroups';
 import { sumSavings } from '@/domain/stats/savings';
 import { formatKilograms } from '@/domain/stats/savingsFigures';
-import { createCoupon, createRedeemedCoupon } from '@/test/support/createCoupon';
-import { createExpiredCoupon } from '@/test/support/historyCoupons';
+import { createCoupon, createRedeemedCoupon } from '@/test/support/data/createCoupon';
+import { createExpiredCoupon } from '@/test/support/data/historyCoupons';
 
 function getSavings(coupons, rates = DEFAULT_SETTINGS) {
   return sumSavings(groupCouponsByMonth(coupons), rates);

@@ -1,5 +1,5 @@
 import { computeTillCodeLayout } from '@/domain/till/tillCodeLayout';
-import { createBarcode } from '@/test/support/createBarcode';
+import { createBarcode } from '@/test/support/data/createBarcode';
 
 const SMALLEST_PHONE_AREA = { width: 320, height: 390, pixelRatio: 2 };
 

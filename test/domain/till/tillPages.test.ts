@@ -1,5 +1,5 @@
 import { findCouponsByIds, findNextActiveCoupon, listTillCouponIds } from '@/domain/till/tillPages';
-import { createCoupon, createRedeemedCoupon } from '@/test/support/createCoupon';
+import { createCoupon, createRedeemedCoupon } from '@/test/support/data/createCoupon';
 
 test('groups a custom store whatever the case and diacritics of its name', () => {
   const coupons = ['Społem', 'Dino', 'SPOLEM'].map((customStore) =>

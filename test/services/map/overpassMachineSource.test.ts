@@ -3,7 +3,7 @@ import { createServer } from 'node:http';
 import { text as readStreamText } from 'node:stream/consumers';
 
 import { createOverpassMachineSource } from '@/services/map/overpassMachineSource';
-import { createMachine } from '@/test/support/createMachine';
+import { createMachine } from '@/test/support/data/createMachine';
 
 const POSITION = { lat: 52.229_676, lon: 21.012_229 };
 const HTML_BODY = '<html><body><p>Error: the server is too busy</p></body></html>';

@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 
 import { I18N_INSTANCES } from '@/locales/i18n';
 import { NativeDateTimeDialog } from '@/services/system/NativeDateTimeDialog';
-import { pressButton } from '@/test/support/userActions';
+import { pressButton } from '@/test/support/actions/userActions';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,

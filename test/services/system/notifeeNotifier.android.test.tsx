@@ -2,7 +2,10 @@ import { AlarmType, AndroidNotificationSetting, AuthorizationStatus } from '@not
 import { Platform } from 'react-native';
 
 import { createNotifeeNotifier } from '@/services/system/notifeeNotifier';
-import { notifeeNativeModule, resetNotifeeNativeModule } from '@/test/support/notifeeNativeModule';
+import {
+  notifeeNativeModule,
+  resetNotifeeNativeModule,
+} from '@/test/support/setup/notifeeNativeModule';
 
 async function scheduleNativeReminder(title = 'Title') {
   await createNotifeeNotifier().scheduleReminder(

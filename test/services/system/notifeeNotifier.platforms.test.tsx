@@ -2,7 +2,10 @@ import notifee, { AuthorizationStatus, EventType, TriggerType } from '@notifee/r
 import { DeviceEventEmitter } from 'react-native';
 
 import { createNotifeeNotifier } from '@/services/system/notifeeNotifier';
-import { notifeeNativeModule, resetNotifeeNativeModule } from '@/test/support/notifeeNativeModule';
+import {
+  notifeeNativeModule,
+  resetNotifeeNativeModule,
+} from '@/test/support/setup/notifeeNativeModule';
 import { TEST_NOW } from '@/test/support/testClock';
 
 const triggerTime = new Date(2027, 0, 9, 12, 2);

@@ -5,8 +5,8 @@ import { chooseCity, refreshUserLocation } from '@/store/machines/locationThunks
 import { setTabVisibility } from '@/store/machines/machinesSlice';
 import { selectMapStatus } from '@/store/machines/resultSelectors';
 import { loadStoredState } from '@/store/persistence/loadStoredState';
-import { createMachine } from '@/test/support/createMachine';
 import { createTestServices } from '@/test/support/createTestServices';
+import { createMachine } from '@/test/support/data/createMachine';
 
 const ROUNDED_POSITION = { lat: 50.062, lon: 19.937 };
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { createCoupon } from '@/test/support/createCoupon';
+import { createCoupon } from '@/test/support/data/createCoupon';
 import { BADGE_IDS } from '@/types/badge';
 import { NETWORK_IDS } from '@/types/network';
 import { addCalendarDays } from '@/utils/calendarDate';

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceClock } from '@/test/support/systemEvents';
+import { advanceClock } from '@/test/support/actions/systemEvents';
 
 async function pressElement(role, name) {
   fireEvent.press(screen.getByRole(role, { name }));

@@ -1,5 +1,5 @@
+import { enterText, openTab, pressButton } from '@/test/support/actions/userActions';
 import { renderApp } from '@/test/support/renderApp';
-import { enterText, openTab, pressButton } from '@/test/support/userActions';
 
 export const CONFIRMATION_LABEL = 'Type “DELETE” to confirm';
 

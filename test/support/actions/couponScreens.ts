@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getStoreName } from '@/domain/coupon/couponIdentity';
+import { advanceClock } from '@/test/support/actions/systemEvents';
+import { pressButton, selectOption } from '@/test/support/actions/userActions';
 import { readStoredState } from '@/test/support/readStoredState';
 import { renderApp } from '@/test/support/renderApp';
-import { advanceClock } from '@/test/support/systemEvents';
-import { pressButton, selectOption } from '@/test/support/userActions';
 
 const FILTER_LABELS = { expired: 'Expired', redeemed: 'Redeemed' };
 

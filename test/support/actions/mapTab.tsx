@@ -1,8 +1,8 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import { screen } from '@testing-library/react-native';
 
+import { enterText, openTab, pressButton } from '@/test/support/actions/userActions';
 import { launchApp, renderApp } from '@/test/support/renderApp';
-import { enterText, openTab, pressButton } from '@/test/support/userActions';
 
 export const WARSAW = { lat: 52.23, lon: 21.012 };
 

@@ -1,4 +1,4 @@
-import { createCoupon, createRedeemedCoupon } from '@/test/support/createCoupon';
+import { createCoupon, createRedeemedCoupon } from '@/test/support/data/createCoupon';
 import { addCalendarDays, getLocalTime } from '@/utils/calendarDate';
 
 /** A coupon issued on `date`, valid into a later month, and redeemed at 10:00 that day. */

@@ -1,8 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
+import { advanceClock } from '@/test/support/actions/systemEvents';
+import {
+  confirmDateTime,
+  enterText,
+  pressButton,
+  selectOption,
+} from '@/test/support/actions/userActions';
 import { readStoredState } from '@/test/support/readStoredState';
-import { advanceClock } from '@/test/support/systemEvents';
-import { confirmDateTime, enterText, pressButton, selectOption } from '@/test/support/userActions';
 
 /** The code behind the fake scanner's EAN-13 button. */
 export const SAMPLE_EAN13 = { code: '2000000003504', format: 'EAN13' };
