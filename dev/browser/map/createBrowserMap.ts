@@ -40,6 +40,8 @@ export async function createBrowserMap(
     attributionControl: false,
     dragRotate: false,
     touchPitch: false,
+    // With software WebGL, label fading can keep the map rendering indefinitely.
+    fadeDuration: 0,
   });
   map.touchZoomRotate.disableRotation();
   await map.once('style.load');
