@@ -1,38 +1,11 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-
+import { PromptCard, type PromptContent } from '@/components/ui/feedback/PromptCard';
 import type { IconName } from '@/components/ui/graphics/AppIcon';
 import { IconCircle } from '@/components/ui/graphics/IconCircle';
-import { CardFrame } from '@/components/ui/layout/CardFrame';
-import { AppText } from '@/components/ui/text/AppText';
-import { SPACING } from '@/constants/layout';
 
-interface CapturePromptProps {
+interface CapturePromptProps extends PromptContent {
   icon: IconName;
-  title: string;
-  description: string;
-  /** The buttons. */
-  children: ReactNode;
 }
 
-export function CapturePrompt({ icon, title, description, children }: CapturePromptProps) {
-  return (
-    <CardFrame variant="dashed" style={styles.frame}>
-      <IconCircle icon={icon} size={72} />
-      <View style={styles.group}>
-        <AppText isCentered role="heading" variant="sheetTitle">
-          {title}
-        </AppText>
-        <AppText isCentered color="textSecondary">
-          {description}
-        </AppText>
-      </View>
-      <View style={styles.group}>{children}</View>
-    </CardFrame>
-  );
+export function CapturePrompt({ icon, ...content }: CapturePromptProps) {
+  return <PromptCard {...content} graphic={<IconCircle icon={icon} size={72} />} />;
 }
-
-const styles = StyleSheet.create({
-  frame: { alignItems: 'center', gap: SPACING.xl, paddingTop: SPACING.xxl },
-  group: { alignSelf: 'stretch', gap: SPACING.sm },
-});
