@@ -1,7 +1,7 @@
-import { Directory, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
+import { deleteCacheDirectories } from '@/services/files/deleteCacheDirectories';
 import type { Barcode } from '@/types/barcode';
 import type { PhotoReader } from '@/types/services/photoReader';
 
@@ -55,11 +55,6 @@ export function createPhotoReader({ recognizeText, detectBarcodes }: Recognizers
       return { textLines, barcodes };
     },
 
-    async deleteTemporaryPhotos() {
-      for (const directoryName of PHOTO_DIRECTORY_NAMES) {
-        const directory = new Directory(Paths.cache, directoryName);
-        if (directory.exists) directory.delete();
-      }
-    },
+    deleteTemporaryPhotos: () => deleteCacheDirectories(PHOTO_DIRECTORY_NAMES),
   };
 }

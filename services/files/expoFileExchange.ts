@@ -2,6 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
+import { deleteCacheDirectories } from '@/services/files/deleteCacheDirectories';
 import type { FileExchange, FilePickResult } from '@/types/services/fileExchange';
 
 // A shared file outlives the share sheet, because the receiving app can read it later.
@@ -15,11 +16,8 @@ function prepareSharedFile(fileName: string): File {
   return new File(directory, fileName);
 }
 
-async function deleteSharedFiles(): Promise<void> {
-  for (const directoryName of [SHARED_DIRECTORY_NAME, ...LIBRARY_DIRECTORY_NAMES]) {
-    const directory = new Directory(Paths.cache, directoryName);
-    if (directory.exists) directory.delete();
-  }
+function deleteSharedFiles(): Promise<void> {
+  return deleteCacheDirectories([SHARED_DIRECTORY_NAME, ...LIBRARY_DIRECTORY_NAMES]);
 }
 
 async function pickTextFile(maxByteCount: number): Promise<FilePickResult> {
