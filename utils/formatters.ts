@@ -65,13 +65,19 @@ function createFormatters(language: Language): Formatters {
     return format(instant, DATE_PATTERNS[style].replace('MMM', monthToken), { locale: dateLocale });
   }
 
+  function formatCalendarDate(date: CalendarDate, style: DateStyle): string {
+    // date-fns parses its pattern on every call, which is too slow for each row of a report.
+    if (style === 'numeric') return `${date.slice(8)}.${date.slice(5, 7)}.${date.slice(0, 4)}`;
+    return formatInstant(getLocalTime(date), style);
+  }
+
   return {
     formatNumber,
     formatGrosze,
     formatGroszeWithUnit: (amountGrosze) =>
       formatGrosze(amountGrosze) + NO_BREAK_SPACE + CURRENCY_SYMBOL,
     formatInstant,
-    formatCalendarDate: (date, style) => formatInstant(getLocalTime(date), style),
+    formatCalendarDate,
   };
 }
 

@@ -8,6 +8,11 @@ export function isRedeemed(coupon: Coupon): coupon is RedeemedCoupon {
   return coupon.status === 'redeemed';
 }
 
+/** The local day of the redemption, or the expiry date of a coupon that is not redeemed. */
+export function getStatusDate(coupon: Coupon): CalendarDate {
+  return isRedeemed(coupon) ? getCalendarDate(new Date(coupon.redeemedAt)) : coupon.expiryDate;
+}
+
 /** Returns the same object when the status is current. `updatedAt` is kept, because Merge compares it. */
 export function refreshStatus(coupon: Coupon, today: CalendarDate): Coupon {
   if (coupon.status === 'redeemed') return coupon;

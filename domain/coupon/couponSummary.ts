@@ -1,9 +1,8 @@
-import { isRedeemed } from '@/domain/coupon/couponLifecycle';
+import { getStatusDate } from '@/domain/coupon/couponLifecycle';
 import { getTranslator } from '@/locales/i18n';
 import type { CalendarDate } from '@/types/calendar';
 import type { Coupon } from '@/types/coupon';
 import type { Language } from '@/types/settings';
-import { getCalendarDate } from '@/utils/calendarDate';
 import { FORMATTERS } from '@/utils/formatters';
 
 const MAX_EXCERPT_LENGTH = 120;
@@ -14,9 +13,7 @@ export function describeCouponDate(
   today: CalendarDate,
   language: Language,
 ): string {
-  const date = isRedeemed(coupon)
-    ? getCalendarDate(new Date(coupon.redeemedAt))
-    : coupon.expiryDate;
+  const date = getStatusDate(coupon);
   const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
   const dateText = FORMATTERS[language].formatCalendarDate(
     date,

@@ -4,6 +4,7 @@ import { unlockedBadgeSchema } from '@/types/badge';
 import { couponSchema } from '@/types/coupon';
 import type { PersistedState } from '@/types/persistedState';
 import { settingsSchema } from '@/types/settings';
+import { splitIntoChunks } from '@/utils/splitIntoChunks';
 
 const FORMAT_VERSION = 1;
 
@@ -25,10 +26,7 @@ export interface SerializedState {
 }
 
 export function serializeState({ coupons, settings, badges }: PersistedState): SerializedState {
-  const chunks: string[] = [];
-  for (let startIndex = 0; startIndex < coupons.length; startIndex += COUPONS_PER_CHUNK) {
-    chunks.push(JSON.stringify(coupons.slice(startIndex, startIndex + COUPONS_PER_CHUNK)));
-  }
+  const chunks = splitIntoChunks(coupons, COUPONS_PER_CHUNK).map((chunk) => JSON.stringify(chunk));
   const manifest = { formatVersion: FORMAT_VERSION, chunkCount: chunks.length, settings, badges };
   return { manifest: JSON.stringify(manifest), chunks };
 }

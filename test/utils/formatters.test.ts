@@ -1,3 +1,6 @@
+import * as fc from 'fast-check';
+
+import { getCalendarDate } from '@/utils/calendarDate';
 import { FORMATTERS } from '@/utils/formatters';
 
 test.each([
@@ -9,3 +12,23 @@ test.each([
 ])('formats the %s date %s in the %s style as %s', (language, date, style, expectedText) => {
   expect(FORMATTERS[language].formatCalendarDate(date, style)).toBe(expectedText);
 });
+
+test.each(['pl', 'en'])(
+  'the numeric form of a calendar date equals that of an instant in %s',
+  (language) => {
+    const { formatCalendarDate, formatInstant } = FORMATTERS[language];
+    const instantArbitrary = fc.date({
+      min: new Date(1900, 0, 1),
+      max: new Date(2199, 11, 31),
+      noInvalidDate: true,
+    });
+
+    fc.assert(
+      fc.property(instantArbitrary, (instant) => {
+        expect(formatCalendarDate(getCalendarDate(instant), 'numeric')).toBe(
+          formatInstant(instant, 'numeric'),
+        );
+      }),
+    );
+  },
+);

@@ -1,0 +1,8 @@
+/** The last chunk can be shorter than `chunkSize`. Empty `items` give no chunk. */
+export function splitIntoChunks<Item>(items: readonly Item[], chunkSize: number): Item[][] {
+  const chunks: Item[][] = [];
+  for (let startIndex = 0; startIndex < items.length; startIndex += chunkSize) {
+    chunks.push(items.slice(startIndex, startIndex + chunkSize));
+  }
+  return chunks;
+}
